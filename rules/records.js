@@ -1,0 +1,86 @@
+import { dueAtOf, mergeHistories } from './schedule.js';
+import { isCompleted } from './wallet.js';
+
+// Progress is `{ lessons: [{ lessonId, correctFirstTry, total }], reviews: [{ questionId, lessonId, history }] }`.
+// Records hold it by lesson id, each as `{ best, reviews: { [questionId]: { history, dueAt } } }`.
+
+const NO_RECORD = { best: null, reviews: {} };
+
+const beats = (score, best) => !best || score.correctFirstTry * best.total > best.correctFirstTry * score.total;
+
+/** The best score per lesson and the history per question that some facts hold. */
+export function progressOf(facts) {
+  const lessons = new Map();
+  const reviews = new Map();
+  for (const fact of facts) {
+    if (isCompleted(fact) && beats(fact, lessons.get(fact.lessonId))) {
+      lessons.set(fact.lessonId, { lessonId: fact.lessonId, correctFirstTry: fact.correctFirstTry, total: fact.total });
+    }
+    for (const { questionId, lessonId, isReview, isCorrect, answeredAt } of fact.answers ?? []) {
+      if (isReview) continue;
+      if (!reviews.has(questionId)) reviews.set(questionId, { questionId, lessonId, history: [] });
+      reviews.get(questionId).history.push([answeredAt, fact.utcOffsetMinutes, isCorrect ? 1 : 0]);
+    }
+  }
+  for (const review of reviews.values()) review.history = mergeHistories([], review.history);
+  return { lessons: [...lessons.values()], reviews: [...reviews.values()] };
+}
+
+/**
+ * The records that `progress` changes, by lesson id. Merging the same progress again changes nothing.
+ * A review that comes with its ISO `dueAt` holds a whole history, which spares a new phone from replaying it.
+ */
+export function changedRecords(records, { lessons, reviews }) {
+  const changed = {};
+  const open = (lessonId) => {
+    const record = records[lessonId] ?? NO_RECORD;
+    return (changed[lessonId] ??= { best: record.best, reviews: { ...record.reviews } });
+  };
+  for (const { lessonId, correctFirstTry, total } of lessons) {
+    const record = open(lessonId);
+    if (beats({ correctFirstTry, total }, record.best)) record.best = { correctFirstTry, total };
+  }
+  for (const { questionId, lessonId, history: added, dueAt } of reviews) {
+    const record = open(lessonId);
+    const known = record.reviews[questionId];
+    const history = known ? mergeHistories(known.history, added) : added;
+    record.reviews[questionId] = { history, dueAt: !known && dueAt ? Date.parse(dueAt) : dueAtOf(history) };
+  }
+  return changed;
+}
+
+/** How many first answers in `lessons` were right, in lessons and in practice. */
+export function accuracyOf(records, lessons) {
+  let right = 0;
+  let total = 0;
+  for (const lesson of lessons) {
+    for (const { history } of Object.values(records[lesson.id]?.reviews ?? {})) {
+      total += history.length;
+      for (const entry of history) right += entry[2];
+    }
+  }
+  return { right, total };
+}
+
+function reviewsWhere(records, lessons, matches) {
+  const found = [];
+  for (const { id: lessonId, goneQuestionIds } of lessons) {
+    const reviews = records[lessonId]?.reviews;
+    for (const questionId in reviews) {
+      const review = reviews[questionId];
+      if (matches(review) && !goneQuestionIds?.includes(questionId)) {
+        found.push({ questionId, lessonId, dueAt: review.dueAt });
+      }
+    }
+  }
+  return found;
+}
+
+/** The questions of `lessons` that are due at `now`, in no order. */
+export const dueQuestions = (records, lessons, now) => reviewsWhere(records, lessons, ({ dueAt }) => dueAt <= now);
+
+/** The questions of `lessons` that were last answered wrongly, in no order. */
+export const missedQuestions = (records, lessons) =>
+  reviewsWhere(records, lessons, ({ history }) => !history[history.length - 1][2]);
+
+export const mostOverdueFirst = (questions) => [...questions].sort((a, b) => a.dueAt - b.dueAt);
