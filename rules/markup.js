@@ -4,7 +4,7 @@ const SPAN = /\[\[(.+?)(?:::(.+?))?\]\]/g;
 const FURIGANA = /([\u3400-\u9fff々ヶ]+)《([^《》\n]+)》/g;
 
 /** Cuts `text` at each match of `pattern`, into `{ text }` and whatever `toPart` makes of a match. */
-function cut(text, pattern, toPart) {
+export function cut(text, pattern, toPart) {
   const parts = [];
   let end = 0;
   for (const match of text.matchAll(pattern)) {
