@@ -1,0 +1,113 @@
+import { PATIENT, failure } from './client.js';
+import { CONTENT_PREFIX } from './storage.js';
+
+// Published content on the phone: the list of tracks, an outline for each followed track, and a key for each lesson.
+// A lesson's key ends in its hash, so the keys alone say what is held and what is stale.
+
+const FIRST_BATCH = 5;
+const BATCH = 25;
+const TRACKS_KEY = `${CONTENT_PREFIX}tracks`;
+const LESSON_PREFIX = `${CONTENT_PREFIX}lesson:`;
+
+const outlineKey = (trackId) => `${CONTENT_PREFIX}outline:${trackId}`;
+const lessonKey = (id, hash) => `${LESSON_PREFIX}${id}:${hash}`;
+const pagesOf = (outline) => outline.subjects.flatMap((subject) => subject.pages);
+const lessonsIn = (pages) => pages.flatMap((page) => page.lessons);
+
+/** Every subject's first lesson, then every second one, and so on: the order in which a learner can reach them. */
+const inPlayOrder = (outlines) =>
+  outlines
+    .flatMap((outline) => outline.subjects)
+    .flatMap((subject) => lessonsIn(subject.pages).map((lesson, place) => ({ lesson, place })))
+    .sort((a, b) => a.place - b.place)
+    .map(({ lesson }) => lesson);
+
+function listIn(reply, field) {
+  if (!Array.isArray(reply?.[field])) throw failure('offline');
+  return reply[field];
+}
+
+export function createContentCache({ storage, call }) {
+  /** The hash of each lesson held, by id. */
+  async function heldLessons() {
+    const keys = await storage.keys(LESSON_PREFIX);
+    return new Map(keys.map((key) => key.slice(LESSON_PREFIX.length).split(':')));
+  }
+
+  const fetchLessons = async (ids, options) =>
+    listIn(await call('POST', '/catalogue/lessons', { ids }, options), 'lessons');
+
+  const readOutlines = async (trackIds) => (await storage.getMany(trackIds.map(outlineKey))).filter(Boolean);
+
+  async function removeLessons(isUnwanted) {
+    const keys = await storage.keys(LESSON_PREFIX);
+    await storage.remove(keys.filter((key) => isUnwanted(...key.slice(LESSON_PREFIX.length).split(':'))));
+  }
+
+  return {
+    heldLessons,
+    readOutlines,
+    readTracks: () => storage.get(TRACKS_KEY),
+
+    fetchTracks: async () => listIn(await call('GET', '/tracks'), 'tracks'),
+
+    saveTracks: (tracks) => storage.cache([[TRACKS_KEY, tracks]]),
+
+    /** The current outlines of the published tracks among `trackIds`. Pages that `known` outlines hold are not sent. */
+    async fetchOutlines(trackIds, known) {
+      const pages = new Map(known.flatMap(pagesOf).map((page) => [page.hash, page]));
+      const reply = await call('POST', '/catalogue/outline', { tracks: trackIds, have: [...pages.keys()] }, PATIENT);
+      return listIn(reply, 'tracks').map((track) => ({
+        ...track,
+        subjects: track.subjects.map((subject) => ({
+          ...subject,
+          pages: subject.pages.map((page) => (page.lessons ? page : pages.get(page.hash))),
+        })),
+      }));
+    },
+
+    /** Saves `outlines` in place of `known` ones, and drops the lessons and tracks that are no longer published. */
+    async saveOutlines(outlines, known) {
+      const changed = outlines.filter(
+        (outline) => !known.some((old) => JSON.stringify(old) === JSON.stringify(outline)),
+      );
+      const gone = known.filter((old) => !outlines.some(({ id }) => id === old.id));
+      if (!changed.length && !gone.length) return;
+      const idsIn = (some) => new Set(lessonsIn(some.flatMap(pagesOf)).map(({ id }) => id));
+      const [before, after] = [idsIn(known), idsIn(outlines)];
+      await removeLessons((id) => before.has(id) && !after.has(id));
+      await storage.remove(gone.map(({ id }) => outlineKey(id)));
+      if (changed.length) await storage.cache(changed.map((outline) => [outlineKey(outline.id), outline]));
+    },
+
+    /**
+     * Downloads the lessons that are missing or stale, calling `onProgress({ done, total, held })` along the way.
+     * A stale lesson stays playable until its successor is saved. It stops early once `isWanted()` is false.
+     */
+    async download(outlines, { onProgress, isWanted }) {
+      const held = await heldLessons();
+      const ids = inPlayOrder(outlines).flatMap(({ id, hash }) => (held.get(id) === hash ? [] : id));
+      for (let done = 0; done < ids.length;) {
+        onProgress({ done, total: ids.length, held });
+        const batch = ids.slice(done, done + (done ? BATCH : FIRST_BATCH));
+        const lessons = await fetchLessons(batch, PATIENT);
+        if (!isWanted()) return held;
+        await storage.cache(lessons.map((lesson) => [lessonKey(lesson.id, lesson.hash), lesson]));
+        const replaced = lessons.filter(({ id, hash }) => held.has(id) && held.get(id) !== hash);
+        await storage.remove(replaced.map(({ id }) => lessonKey(id, held.get(id))));
+        lessons.forEach(({ id, hash }) => held.set(id, hash));
+        done += batch.length;
+      }
+      return held;
+    },
+
+    /** Whole lessons by id: from the phone when `held` has them, and otherwise from the server. */
+    async readLessons(ids, held) {
+      const keys = ids.filter((id) => held.has(id)).map((id) => lessonKey(id, held.get(id)));
+      const lessons = (await storage.getMany(keys)).filter(Boolean);
+      const missing = ids.filter((id) => !lessons.some((lesson) => lesson.id === id));
+      while (missing.length) lessons.push(...(await fetchLessons(missing.splice(0, BATCH))));
+      return lessons;
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { createJournal } from './journal.js';
+import { createDrain } from './pendingSync.js';
+import { createPlay } from './play.js';
+import { createVault } from './vault.js';
+
+/**
+ * Opens one account's data on this phone. Everything of the device comes in as an argument, so that the simulation runs
+ * this same code: `storage`, the API's `call`, `deviceNow()`, `offsetAt(instant)`, `newId()` and `random()`.
+ * `profile` is the one given at sign-in, which stands until the first snapshot arrives.
+ */
+export async function openLearner({ profile, storage, onChange, ...device }) {
+  const vault = createVault(storage, profile);
+  const journal = createJournal({ vault, deviceNow: device.deviceNow, onChange });
+  const reload = () => journal.inTurn(journal.load);
+  await reload();
+  return {
+    ...createPlay({ journal, ...device }),
+    drain: createDrain({ journal, vault, ...device }),
+    view: journal.view,
+    now: journal.now,
+    close: journal.close,
+    reload,
+  };
+}

@@ -1,0 +1,83 @@
+import { entriesOfQuiz } from '../../../rules/entries.js';
+import { createViewer } from './view.js';
+
+/**
+ * Keeps one account's saved data and its copy in memory alike. Nothing shows before it is written.
+ * `onChange(view, isOwnWrite)` hears of every change. Call the writing methods only inside `inTurn`.
+ */
+export function createJournal({ vault, deviceNow, onChange }) {
+  const viewOf = createViewer();
+  let saved = null;
+  let view = null;
+  let turn = Promise.resolve();
+  let isClosed = false;
+
+  function publish(changes, isOwnWrite = true) {
+    saved = { ...saved, ...changes };
+    view = viewOf(saved);
+    onChange(view, isOwnWrite);
+  }
+
+  /** Runs `work` after all earlier work. Once the journal is closed it never runs, so nothing outlives a sign-out. */
+  function inTurn(work) {
+    const result = turn.then(() => (isClosed ? undefined : work()));
+    turn = result.catch(() => {});
+    return result;
+  }
+
+  // The latest time known to have passed: the server's last, or that of a fact stamped since.
+  function latestTime() {
+    const { serverTime } = saved.snapshot;
+    const stamps = [...saved.entries, saved.quiz].filter((each) => each?.stamp.since === serverTime);
+    return stamps.reduce((latest, { stamp }) => Math.max(latest, stamp.at), serverTime);
+  }
+
+  const now = () => Math.max(deviceNow() - saved.snapshot.clockError, latestTime());
+
+  /** A time for a new fact, later than any before it, so that facts keep their order even on a stopped clock. */
+  const stamp = () => ({ at: Math.max(now(), latestTime() + 1), since: saved.snapshot.serverTime });
+
+  async function saveEntries(added, entryStamp) {
+    const first = (saved.entries[saved.entries.length - 1]?.order ?? 0) + 1;
+    const entries = added.map((entry, index) => ({ ...entry, order: first + index, stamp: entryStamp }));
+    for (const entry of entries) await vault.saveEntry(entry);
+    return [...saved.entries, ...entries];
+  }
+
+  /** Moves an ended quiz into the queue. Until its key is gone it alone counts, so a crash half-way is harmless. */
+  async function fileEndedQuiz() {
+    if (!saved.quiz?.ending) return;
+    const entries = await saveEntries(entriesOfQuiz(saved.quiz), saved.quiz.stamp);
+    await vault.removeQuiz();
+    publish({ entries, quiz: null });
+  }
+
+  return {
+    saved: () => saved,
+    view: () => view,
+    now,
+    stamp,
+    inTurn,
+    publish,
+    fileEndedQuiz,
+
+    /** Takes in what is stored, at launch and after another browser tab has written. */
+    async load() {
+      const stored = await vault.read(saved);
+      const ofQuiz = stored.quiz?.ending ? entriesOfQuiz(stored.quiz).map(({ item }) => item.id) : [];
+      publish({ ...stored, entries: stored.entries.filter(({ item }) => !ofQuiz.includes(item.id)) }, false);
+    },
+
+    async saveQuiz(quiz) {
+      await vault.saveQuiz(quiz);
+      publish({ quiz });
+    },
+
+    async enqueue(entry, entryStamp) {
+      await fileEndedQuiz();
+      publish({ entries: await saveEntries([entry], entryStamp) });
+    },
+
+    close: () => inTurn(() => (isClosed = true)),
+  };
+}

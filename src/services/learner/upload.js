@@ -1,0 +1,34 @@
+import { PATIENT, failure } from '../client.js';
+
+export const BATCH_SIZE = 50;
+
+function checked(progress) {
+  if (!progress?.storedWallet) throw failure('offline');
+  return progress;
+}
+
+async function send(call, items, since) {
+  try {
+    const { results, progress } = await call('POST', '/sync', { items, since }, PATIENT);
+    if (!items.every(({ id }) => results?.some((result) => result.id === id))) throw failure('offline');
+    return { results, progress: checked(progress) };
+  } catch (error) {
+    if (error.status !== 400 && error.status !== 413) throw error;
+    if (items.length === 1) return { results: [{ id: items[0].id, status: 'rejected', code: error.code }] };
+    const middle = Math.ceil(items.length / 2);
+    const first = await send(call, items.slice(0, middle), since);
+    const second = await send(call, items.slice(middle), since);
+    return { results: [...first.results, ...second.results], progress: second.progress ?? first.progress };
+  }
+}
+
+/**
+ * Uploads one batch and gives `{ results, progress? }` for all of it, or throws. A batch that is refused whole is halved
+ * until the item at fault is alone. The halves are reported together, since the first one's progress may already hold
+ * items of the second from an upload whose reply was lost.
+ */
+export async function exchange(call, items, since) {
+  if (items.length) return send(call, items, since);
+  const progress = await call('GET', `/progress?since=${encodeURIComponent(since)}`, undefined, PATIENT);
+  return { results: [], progress: checked(progress) };
+}

@@ -1,0 +1,45 @@
+import { entriesOfQuiz } from '../../../rules/entries.js';
+import { changedRecords, progressOf } from '../../../rules/records.js';
+import { applyFacts } from '../../../rules/wallet.js';
+
+const factsOf = (entries) => entries.flatMap(({ fact }) => fact ?? []);
+
+/** The entries that wait for upload, without the rejected ones that are set aside. */
+export const queueOf = ({ snapshot, entries }) => entries.filter(({ item }) => !snapshot.asideIds.includes(item.id));
+
+function withQueue({ snapshot, records }, queue, added) {
+  const changes = queue.filter(({ item }) => item.table === 'profile').map(({ item }) => item.payload);
+  const changed = changedRecords(records, progressOf(factsOf(added)));
+  return {
+    ...applyFacts(snapshot, factsOf(queue)),
+    profile: changes.length ? Object.assign({}, snapshot.profile, ...changes) : snapshot.profile,
+    records: Object.keys(changed).length ? { ...records, ...changed } : records,
+  };
+}
+
+/**
+ * Makes the function that gives what the learner sees: the server's snapshot, plus the queue, plus the quiz under way.
+ * It remembers its last result, so that an answer costs the same however long the queue is.
+ */
+export function createViewer() {
+  let last = null;
+  return (saved) => {
+    const { snapshot, entries, quiz } = saved;
+    const queue = queueOf(saved);
+    const isExtension = last?.snapshot === snapshot && last.queue.every((entry, index) => entry === queue[index]);
+    if (!isExtension) {
+      last = { snapshot, queue, base: withQueue(saved, queue, queue) };
+    } else if (queue.length > last.queue.length) {
+      const added = queue.slice(last.queue.length);
+      last = { snapshot, queue, base: withQueue({ snapshot, records: last.base.records }, queue, added) };
+    }
+    return {
+      ...last.base,
+      ...(quiz?.mode === 'lesson' && applyFacts(last.base, factsOf(entriesOfQuiz(quiz)))),
+      quiz,
+      waiting: queue.length,
+      setAside: entries.length - queue.length,
+      hasSynced: snapshot.serverTime > 0,
+    };
+  };
+}
