@@ -1,0 +1,90 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+
+import { startSession } from '../accounts/sessions.js';
+import { createUser, grantEditor } from '../accounts/users.js';
+import { buildApp } from '../app.js';
+import { openDatabase } from '../db/index.js';
+import { readSettings } from '../settings.js';
+
+export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
+
+async function administer(url, statement) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty place for a database, as `{ env, remove }`: on the PostgreSQL at `postgresUrl` if any, or else SQLite. */
+export async function createStorage(postgresUrl = process.env.TEST_DATABASE_URL) {
+  const env = { DATA_DIR: await mkdtemp(join(tmpdir(), 'quiz-learning-')), DATABASE_URL: '', SMTP_URL: '' };
+  const name = `quiz_test_${randomUUID().replaceAll('-', '')}`;
+  if (postgresUrl) {
+    await administer(postgresUrl, `create database ${name} template template0 encoding 'UTF8'`);
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
+  }
+  async function remove() {
+    if (postgresUrl) await administer(postgresUrl, `drop database ${name} with (force)`);
+    await rm(env.DATA_DIR, { recursive: true });
+  }
+  return { env, remove };
+}
+
+/** Runs the command line to its end, and gives `{ status, stdout, stderr }`. */
+export const runCli = (args, env) =>
+  new Promise((resolve) => {
+    const options = { env: { ...process.env, ...env }, maxBuffer: 2 ** 28 };
+    execFile(process.execPath, [CLI, ...args], options, (error, stdout, stderr) =>
+      resolve({ status: error ? error.code : 0, stdout, stderr }),
+    );
+  });
+
+/** `{ get, post, patch, put, delete }`, each `(url, body, headers)` giving `{ status, body, headers }`. */
+function clientOf(app, token) {
+  const call = (method) => async (url, payload, headers) => {
+    const authorization = token ? { authorization: `Bearer ${token}` } : {};
+    const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+    const isJson = reply.body && /json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
+    return { status: reply.statusCode, body: isJson ? reply.json() : reply.rawPayload, headers: reply.headers };
+  };
+  return Object.fromEntries(['get', 'post', 'patch', 'put', 'delete'].map((name) => [name, call(name.toUpperCase())]));
+}
+
+/**
+ * The real app on a fresh database, with a clock that stands at `time.now` until a test moves it.
+ * `newLearner()` and `newEditor()` give a signed-in client with its `id`, `email` and `token`, and no usable password.
+ */
+export async function startServer({ now = Date.parse('2027-03-10T09:00:00Z'), env, settings, logStream } = {}) {
+  const storage = await createStorage();
+  const time = { now };
+  const allSettings = { ...readSettings({ ...storage.env, ...env }), ...settings };
+  const database = await openDatabase(allSettings);
+  const app = await buildApp({ database, settings: allSettings, clock: () => time.now, logStream });
+
+  const newLearner = (email = `${randomUUID()}@example.com`) =>
+    database.write(async (trx) => {
+      const { id } = await createUser(trx, { email, passwordHash: '' }, time.now);
+      const token = await startSession(trx, id, time.now);
+      return { id, email, token, ...clientOf(app, token) };
+    });
+
+  async function newEditor() {
+    const editor = await newLearner();
+    await grantEditor(database, editor.email);
+    return editor;
+  }
+
+  async function close() {
+    await app.close();
+    await database.close();
+    await storage.remove();
+  }
+
+  const clientFor = (token) => clientOf(app, token);
+  return { app, database, time, env: storage.env, guest: clientFor(), clientFor, newLearner, newEditor, close };
+}

@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+
+import { ApiError, OperatorError } from './errors.js';
+import { readSettings } from './settings.js';
+
+// `load` gives a module with `run({ operands, flags, settings })`. `flags` are as `parseArgs` takes them.
+const COMMANDS = {
+  serve: {
+    usage: '[--courses]',
+    summary: 'Serve the API and the web app. --courses first adds the missing starter courses',
+    flags: { courses: { type: 'boolean' } },
+    load: () => import('./commands/serve.js'),
+  },
+  'grant-editor': {
+    usage: 'EMAIL',
+    summary: 'Make an existing account an editor',
+    operands: 1,
+    load: () => import('./commands/grant-editor.js'),
+  },
+};
+
+const usageOf = (name) => `quiz-learning ${name} ${COMMANDS[name].usage ?? ''}`.trim();
+
+const HELP = [
+  'Usage:',
+  ...Object.entries(COMMANDS).map(([name, { summary }]) => `  ${usageOf(name)}\n      ${summary}`),
+  '\nSettings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, SMTP_URL and more (see docs/api.md).',
+].join('\n');
+
+async function main([name, ...args]) {
+  if (name === 'help' || [name, ...args].some((arg) => arg === '--help' || arg === '-h')) return console.log(HELP);
+  if (!Object.hasOwn(COMMANDS, name)) throw new OperatorError(name ? `Unknown command "${name}".\n\n${HELP}` : HELP);
+  const { flags = {}, operands = 0, load } = COMMANDS[name];
+  const { values, positionals } = parseArgs({ args, options: flags, allowPositionals: true });
+  if (positionals.length !== operands) throw new OperatorError(`Usage: ${usageOf(name)}`);
+  const { run } = await load();
+  await run({ operands: positionals, flags: values, settings: readSettings(process.env) });
+}
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  const isPlain = error instanceof OperatorError || error instanceof ApiError || /^ERR_PARSE_ARGS/.test(error.code);
+  console.error(isPlain ? error.message : error);
+  process.exitCode = 1;
+}

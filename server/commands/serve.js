@@ -1,0 +1,42 @@
+import { buildApp } from '../app.js';
+import { openDatabase } from '../db/index.js';
+import { OperatorError } from '../errors.js';
+
+const LISTEN_ADVICE = {
+  EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
+  EACCES: ({ port }) => `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+  EADDRNOTAVAIL: ({ host }) => `${host} is not an address of this machine. Check HOST.`,
+  ENOTFOUND: ({ host }) => `${host} is not an address of this machine. Check HOST.`,
+};
+
+async function listen(app, { port, host }) {
+  await app.ready();
+  try {
+    return await app.listen({ port, host });
+  } catch (error) {
+    throw new OperatorError(LISTEN_ADVICE[error.code]?.({ port, host }) ?? `Cannot listen: ${error.message}`);
+  }
+}
+
+async function greet(address, { db }) {
+  const editor = await db.selectFrom('users').select('id').where('isEditor', '=', 1).limit(1).executeTakeFirst();
+  console.log(`Quiz Learning is at ${address}`);
+  if (editor) return;
+  console.log('To make the first editor, sign up in the app, then run: quiz-learning grant-editor EMAIL');
+  console.log('(in a checkout: npm run -s cli -- grant-editor EMAIL)');
+}
+
+export async function run({ settings }) {
+  const database = await openDatabase(settings);
+  let app;
+  try {
+    app = await buildApp({ database, settings });
+    const address = await listen(app, settings);
+    const stopped = new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+    await greet(address, database);
+    await stopped;
+  } finally {
+    await app?.close();
+    await database.close();
+  }
+}

@@ -1,0 +1,28 @@
+import { OperatorError } from '../errors.js';
+import { createAccountTables } from './migrations/001-accounts.js';
+import { createContentTables } from './migrations/002-content.js';
+import { createLearningTables } from './migrations/003-learning.js';
+
+// Add to the end. A released migration never changes.
+const MIGRATIONS = [createAccountTables, createContentTables, createLearningTables];
+
+/** Applies the missing migrations, all or none, also when several processes start at once. */
+export const migrate = (database) =>
+  database.writeAlone(async (trx) => {
+    await trx.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('number', 'integer', (column) => column.primaryKey())
+      .execute();
+    const { length: applied } = await trx.selectFrom('migrations').select('number').execute();
+    if (applied > MIGRATIONS.length) {
+      throw new OperatorError(
+        `The database is newer than this release: its schema is version ${applied}, and this release knows ` +
+          `${MIGRATIONS.length}. Install the newer release, or restore a backup from before the upgrade.`,
+      );
+    }
+    for (let number = applied + 1; number <= MIGRATIONS.length; number++) {
+      await MIGRATIONS[number - 1](trx);
+      await trx.insertInto('migrations').values({ number }).execute();
+    }
+  });

@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+
+import { OperatorError } from './errors.js';
+
+const wholeNumber = (min, max) => z.coerce.number().int().min(min).max(max);
+
+const ENVIRONMENT = z.object({
+  PORT: wholeNumber(0, 65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('./var'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://')
+    .optional(),
+  DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must start with smtp:// or smtps://' }).optional(),
+  MAIL_FROM: z.string().default('Quiz Learning <no-reply@localhost>'),
+  TRUST_PROXY: z.string().optional(),
+  CORS_ORIGINS: z.string().optional(),
+  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(600),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+});
+
+const listOf = (text) => text?.split(',').map((entry) => entry.trim());
+
+/** The settings in some environment variables. An empty one counts as not set. */
+export function readSettings(env) {
+  const { data, error } = ENVIRONMENT.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+  if (error) throw new OperatorError(error.issues.map(({ path, message }) => `${path}: ${message}`).join('\n'));
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: data.DATA_DIR,
+    databaseUrl: data.DATABASE_URL,
+    poolSize: data.DATABASE_POOL_SIZE,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: listOf(data.TRUST_PROXY),
+    corsOrigins: listOf(data.CORS_ORIGINS),
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
+    logLevel: data.LOG_LEVEL,
+    webDir: fileURLToPath(new URL('../dist/web/', import.meta.url)),
+  };
+}
