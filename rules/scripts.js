@@ -14,7 +14,10 @@ const SCRIPTS = Object.entries(RANGES).map(([name, range]) => [name, new RegExp(
 const stretch = (range) => `(?:_{3} ?)?[${range}](?:[\\s\\d_.:;!?\\u0964\\u200c\\u200d]{0,20}[${range}])*(?: ?_{3,})?`;
 const STRETCH = new RegExp(Object.values(RANGES).map(stretch).join('|'), 'g');
 const RTL_LETTERS = new RegExp(`[${RANGES.rtl}]`, 'g');
-const LTR_LETTERS = new RegExp(`[a-zà-ž${RANGES.bangla}${RANGES.cjk}${RANGES.other}]`, 'gi');
+const LTR_LETTERS = new RegExp(
+  ['a-zà-ž', RANGES.bangla, RANGES.cjk, RANGES.other].map((r) => `[${r}]`).join('|'),
+  'gi',
+);
 const TERM = '\\(*[-−]?[\\da-z][\\da-z.,²³%]{0,30}\\)*';
 const SUM = new RegExp(`${TERM}(?: *[-+−*/×÷=^<>] *${TERM})+`, 'gi');
 
