@@ -1,25 +1,53 @@
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { MINUTE } from '../rules/time.js';
+import { accountRoutes } from './accounts/account-routes.js';
+import { authRoutes } from './accounts/auth-routes.js';
 import { authenticate } from './accounts/sessions.js';
+import { sweeper } from './accounts/sweeper.js';
+import { catalogueRoutes } from './catalogue/routes.js';
 import { notFound } from './errors.js';
 import { handleError } from './http/error-handler.js';
+import { addGuards } from './http/guards.js';
+import { readJsonBodies } from './http/json-bodies.js';
+import { addOpenApi } from './http/openapi.js';
+import { webApp } from './http/web-app.js';
+import { learningRoutes } from './learning/routes.js';
 
 // Each is a Fastify plugin, which finds `database`, `clock` and `settings` on its instance.
 const FEATURES = [
   // Add a feature's routes here.
+  authRoutes,
+  accountRoutes,
+  catalogueRoutes,
+  learningRoutes,
+  sweeper,
+  webApp,
 ];
 
 /** The whole HTTP server, not yet listening. `clock()` gives the time in milliseconds, and nothing else is asked. */
 export async function buildApp({ database, settings, clock = () => Date.now(), logStream }) {
-  const app = Fastify({ logger: { level: settings.logLevel, stream: logStream }, trustProxy: settings.trustProxy });
+  const app = Fastify({
+    logger: { level: settings.logLevel, stream: logStream },
+    trustProxy: settings.trustProxy,
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: handleError,
+  });
   app.decorate('database', database).decorate('clock', clock).decorate('settings', settings);
   app.decorateRequest('user', null);
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(notFound(), request, reply));
+  readJsonBodies(app);
+  await addGuards(app);
+  await addOpenApi(app);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.addHook('onRequest', authenticate);
-  app.get('/health', { config: { isPublic: true } }, async () => ({ status: 'ok' }));
+  app.get('/health', { config: { isPublic: true }, schema: { summary: 'Whether the server is up' } }, async () => ({
+    ok: true,
+  }));
   for (const feature of FEATURES) app.register(feature);
   return app;
 }

@@ -18,6 +18,18 @@ const COMMANDS = {
     operands: 1,
     load: () => import('./commands/grant-editor.js'),
   },
+  'reset-code': {
+    usage: 'EMAIL',
+    summary: 'Print a password-reset code for an account',
+    operands: 1,
+    load: () => import('./commands/reset-code.js'),
+  },
+  backup: {
+    usage: 'FILE',
+    summary: 'Copy the database to a new file, also while the server runs',
+    operands: 1,
+    load: () => import('./commands/backup.js'),
+  },
 };
 
 const usageOf = (name) => `quiz-learning ${name} ${COMMANDS[name].usage ?? ''}`.trim();

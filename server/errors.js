@@ -20,3 +20,8 @@ export const describeProblems = (problems) =>
 export function refuseProblems(problems) {
   if (problems.length) throw new ApiError(400, 'invalid_input', describeProblems(problems), { problems });
 }
+
+export const tooManyRequests = (waitMs) =>
+  new ApiError(429, 'too_many_requests', 'Too many tries. Wait a little, then try again', {
+    retryAfter: Math.ceil(waitMs / 1000),
+  });

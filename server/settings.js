@@ -18,7 +18,7 @@ const ENVIRONMENT = z.object({
   MAIL_FROM: z.string().default('Quiz Learning <no-reply@localhost>'),
   TRUST_PROXY: z.string().optional(),
   CORS_ORIGINS: z.string().optional(),
-  REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(600),
+  AUTH_REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(600),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 
@@ -38,7 +38,7 @@ export function readSettings(env) {
     mailFrom: data.MAIL_FROM,
     trustProxy: listOf(data.TRUST_PROXY),
     corsOrigins: listOf(data.CORS_ORIGINS),
-    requestsPerMinute: data.REQUESTS_PER_MINUTE,
+    authRequestsPerMinute: data.AUTH_REQUESTS_PER_MINUTE,
     logLevel: data.LOG_LEVEL,
     webDir: fileURLToPath(new URL('../dist/web/', import.meta.url)),
   };

@@ -1,6 +1,10 @@
+import { existsSync } from 'node:fs';
+
 import { buildApp } from '../app.js';
 import { openDatabase } from '../db/index.js';
 import { OperatorError } from '../errors.js';
+
+const STOP_WAIT = 8000;
 
 const LISTEN_ADVICE = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
@@ -18,12 +22,22 @@ async function listen(app, { port, host }) {
   }
 }
 
-async function greet(address, { db }) {
+async function greet(address, { db }, { webDir }) {
   const editor = await db.selectFrom('users').select('id').where('isEditor', '=', 1).limit(1).executeTakeFirst();
   console.log(`Quiz Learning is at ${address}`);
+  if (!existsSync(webDir)) console.log('Only the API is served. To build the web app, run: npm run build');
   if (editor) return;
   console.log('To make the first editor, sign up in the app, then run: quiz-learning grant-editor EMAIL');
   console.log('(in a checkout: npm run -s cli -- grant-editor EMAIL)');
+}
+
+/** Lets the requests under way finish, for a while. Node closes only the connections that are idle when it is asked. */
+async function stop(app) {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => app.server.closeAllConnections(), STOP_WAIT);
+  await app.close();
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
 }
 
 export async function run({ settings }) {
@@ -33,10 +47,10 @@ export async function run({ settings }) {
     app = await buildApp({ database, settings });
     const address = await listen(app, settings);
     const stopped = new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
-    await greet(address, database);
+    await greet(address, database, settings);
     await stopped;
   } finally {
-    await app?.close();
+    if (app) await stop(app);
     await database.close();
   }
 }

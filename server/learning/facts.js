@@ -1,0 +1,66 @@
+import { heartEventsOf } from '../../rules/hearts.js';
+import { placeholdersFor, prepared } from '../db/prepared.js';
+
+// Answers are stored as lists, and name their lesson only in practice. That more than halves a row.
+const packAnswer = (fact) => (answer) => [
+  answer.questionId,
+  answer.given,
+  Number(answer.isCorrect),
+  Number(answer.isReview),
+  answer.answeredAt,
+  ...(fact.lessonId ? [] : [answer.lessonId]),
+];
+
+const unpackAnswer =
+  (fact) =>
+  ([questionId, given, isCorrect, isReview, answeredAt, lessonId = fact.lessonId]) => ({
+    questionId,
+    lessonId,
+    given,
+    isCorrect: Boolean(isCorrect),
+    isReview: Boolean(isReview),
+    answeredAt,
+  });
+
+export function factOfRow({ kind, id, body }) {
+  const fact = { kind, id, ...JSON.parse(body) };
+  if (fact.answers) fact.answers = fact.answers.map(unpackAnswer(fact));
+  return fact;
+}
+
+const insertRow = prepared((db) =>
+  db
+    .insertInto('facts')
+    .values(placeholdersFor(['userId', 'number', 'itemId', 'id', 'kind', 'receivedAt', 'lastHeartEventAt', 'body']))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('number'),
+);
+
+/** Stores a fact as the learner's `number`th. Gives false, and stores nothing, if it or its item is there already. */
+export async function insertFact(trx, { userId, number, itemId, receivedAt }, fact) {
+  const { kind, id, ...rest } = fact;
+  const times = heartEventsOf(fact).map(({ at }) => at);
+  const lastHeartEventAt = times.length ? Math.max(...times) : null;
+  const body = JSON.stringify({ ...rest, answers: fact.answers?.map(packAnswer(fact)) });
+  const inserted = await insertRow(trx, { userId, number, itemId, id, kind, receivedAt, lastHeartEventAt, body });
+  return inserted.length > 0;
+}
+
+const findApplied = prepared((db, $) => {
+  const own = db.selectFrom('facts').select('number').where('userId', '=', $.userId);
+  return own.where('itemId', '=', $.itemId).unionAll(own.where('kind', '=', $.kind).where('id', '=', $.id));
+});
+
+/** Whether the item, or the same attempt or practice under another item's id, has been applied. */
+export const wasApplied = async (db, userId, { id: itemId, table, payload }) =>
+  (await findApplied(db, { userId, itemId, kind: table ?? '', id: payload?.id ?? '' })).length > 0;
+
+/** The rows of `{ userId }` from `{ number }` on, in order of arrival. */
+export const factsFrom = prepared((db, $) =>
+  db
+    .selectFrom('facts')
+    .select(['number', 'itemId', 'id', 'kind', 'receivedAt', 'body'])
+    .where('userId', '=', $.userId)
+    .where('number', '>=', $.number)
+    .orderBy('number'),
+);

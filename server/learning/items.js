@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { DAILY_GOALS } from '../../rules/account.js';
+import { MAX_LENGTH, MAX_LESSON_QUESTIONS, MAX_OPTIONS, REPORT_REASONS } from '../../rules/content.js';
+import { PROFILE_CHANGES } from '../accounts/profile.js';
+import { ID, INSTANT, listOf } from '../http/schemas.js';
+
+export const MAX_BATCH = 100;
+// Every question of the longest lesson, and its review.
+const MAX_ANSWERS = 2 * MAX_LESSON_QUESTIONS;
+
+const TEXT = z.string().max(4 * MAX_LENGTH.option);
+const GIVEN = z.union([z.number(), z.boolean(), TEXT, z.null(), listOf(TEXT.nullable(), MAX_OPTIONS)]);
+const REVISION = z.int32();
+const UTC_OFFSET = z
+  .int()
+  .min(-14 * 60)
+  .max(14 * 60);
+
+const ANSWER = z.object({ questionId: ID, given: GIVEN, isReview: z.boolean().optional(), answeredAt: INSTANT });
+
+const PAYLOADS = {
+  attempt: z.object({
+    id: ID,
+    lessonId: ID,
+    revision: REVISION,
+    state: z.enum(['completed', 'abandoned']),
+    startedAt: INSTANT,
+    finishedAt: INSTANT.nullish(),
+    utcOffsetMinutes: UTC_OFFSET,
+    dailyGoalXp: z.literal(DAILY_GOALS),
+    answers: listOf(ANSWER, MAX_ANSWERS),
+  }),
+  practice: z.object({
+    id: ID,
+    utcOffsetMinutes: UTC_OFFSET,
+    answers: listOf(ANSWER.extend({ lessonId: ID, revision: REVISION }), MAX_ANSWERS),
+  }),
+  wallet: z.object({ action: z.literal('refill'), at: INSTANT }),
+  profile: PROFILE_CHANGES,
+  report: z.object({ questionId: ID, reason: z.enum(REPORT_REASONS) }),
+};
+
+const WELL_FORMED_ITEM = z.discriminatedUnion(
+  'table',
+  Object.entries(PAYLOADS).map(([table, payload]) => z.object({ id: ID, table: z.literal(table), payload })),
+);
+
+function malformed(item) {
+  const [{ path, message }] = WELL_FORMED_ITEM.safeParse(item).error.issues;
+  return { id: typeof item?.id === 'string' ? item.id : null, fault: `${path.join('.') || 'item'}: ${message}` };
+}
+
+/** A PendingSync item. One of the wrong shape does not fail its batch, and reads as `{ id, fault }`. */
+export const ITEM = z.union([WELL_FORMED_ITEM, z.unknown().transform(malformed).describe('Rejected alone')]);

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+
+import { toIso } from '../../rules/time.js';
+import { revisionReader } from '../catalogue/revisions.js';
+import { ApiError } from '../errors.js';
+import { ID, listOf } from '../http/schemas.js';
+import { ITEM, MAX_BATCH } from './items.js';
+import { PROGRESS, readProgress } from './progress.js';
+import { applyItems } from './sync.js';
+import { WALLET, readWallet, shownWallet } from './wallets.js';
+
+// Holds 50 attempts at a 200-question lesson, with every answer typed, wrong and reviewed.
+const SYNC_BODY_LIMIT = 16 * 2 ** 20;
+const REFILL_REFUSALS = { not_enough_diamonds: 'Not enough Diamonds', hearts_full: 'Hearts are already full' };
+
+const CURSOR = z.string().max(200);
+
+const RESULT = z.object({
+  id: z.string().nullable(),
+  status: z.enum(['applied', 'duplicate', 'rejected']),
+  code: z.string().optional(),
+  message: z.string().optional(),
+});
+
+const SCHEMAS = {
+  wallet: { summary: 'The wallet as of now', response: { 200: WALLET } },
+  refill: {
+    summary: 'Spend Diamonds to refill the Hearts. A repeated id charges once',
+    body: z.object({ id: ID.optional() }).nullish(),
+    response: { 200: WALLET },
+  },
+  sync: {
+    summary: 'Upload PendingSync items, in order',
+    body: z.object({ items: listOf(ITEM, MAX_BATCH), since: CURSOR.optional() }),
+    response: { 200: z.object({ results: z.array(RESULT), wallet: WALLET, progress: PROGRESS.optional() }) },
+  },
+  progress: {
+    summary: 'Best scores, review histories and daily XP: all of them, or those since a cursor',
+    querystring: z.object({ since: CURSOR.default('') }),
+    response: { 200: PROGRESS },
+  },
+};
+
+export async function learningRoutes(app) {
+  const { database, clock } = app;
+  const stores = { database, revisionOf: revisionReader(database.db) };
+
+  app.get('/wallet', { schema: SCHEMAS.wallet }, async ({ user }) =>
+    shownWallet(await readWallet(database.db, user.id), user, clock()),
+  );
+
+  app.post('/wallet/refill', { schema: SCHEMAS.refill }, async ({ user, body }) => {
+    const now = clock();
+    const item = { id: body?.id ?? randomUUID(), table: 'wallet', payload: { at: toIso(now) } };
+    const { results, wallet } = await applyItems(stores, user, [item], now);
+    const [{ code }] = results;
+    if (code) throw new ApiError(409, code, REFILL_REFUSALS[code]);
+    return wallet;
+  });
+
+  app.post('/sync', { schema: SCHEMAS.sync, bodyLimit: SYNC_BODY_LIMIT }, async ({ user, body: { items, since } }) => {
+    const reply = await applyItems(stores, user, items, clock());
+    return since === undefined ? reply : { ...reply, progress: await readProgress(database, user.id, since, clock()) };
+  });
+
+  app.get('/progress', { schema: SCHEMAS.progress }, ({ user, query }) =>
+    readProgress(database, user.id, query.since, clock()),
+  );
+}

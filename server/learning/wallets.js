@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { toIso } from '../../rules/time.js';
+import { newWallet, walletAt } from '../../rules/wallet.js';
+import { accountDeleted } from '../accounts/sessions.js';
+import { placeholdersFor, prepared } from '../db/prepared.js';
+import { INSTANT } from '../http/schemas.js';
+import { todayIn } from '../time-zones.js';
+
+// A row is the wallet of rules/wallet.js, with `heartsChangedAt` (see hearts.js) and the number of facts that it holds.
+const COLUMNS = [...Object.keys(newWallet(0)), 'heartsChangedAt', 'factCount'];
+
+export const WALLET = z.object({
+  userId: z.guid(),
+  xpTotal: z.int(),
+  diamonds: z.int(),
+  hearts: z.int(),
+  heartsUpdatedAt: INSTANT,
+  streakCount: z.int(),
+  longestStreak: z.int(),
+  lastActiveDate: z.iso.date().nullable(),
+});
+
+const findWallet = prepared((db, $) => db.selectFrom('wallets').select(COLUMNS).where('userId', '=', $.userId));
+
+const touchWallet = prepared((db, $) =>
+  db
+    .updateTable('wallets')
+    .set((eb) => ({ factCount: eb.ref('factCount') }))
+    .where('userId', '=', $.userId)
+    .returning(COLUMNS),
+);
+
+const updateWallet = prepared((db, $) =>
+  db.updateTable('wallets').set(placeholdersFor(COLUMNS)).where('userId', '=', $.userId),
+);
+
+function onlyRow([row]) {
+  if (!row) throw accountDeleted();
+  return row;
+}
+
+export const readWallet = async (db, userId) => onlyRow(await findWallet(db, { userId }));
+
+/** Reads the row and holds it to the end of the transaction, so that a learner's uploads take turns. */
+export const lockWallet = async (trx, userId) => onlyRow(await touchWallet(trx, { userId }));
+
+export const saveWallet = (trx, userId, row) => updateWallet(trx, { ...row, userId });
+
+export function walletOfRow(row) {
+  const { heartsChangedAt, factCount, ...wallet } = row;
+  return wallet;
+}
+
+/** The Wallet of the API, as of `now`. */
+export function shownWallet(row, { id, timezone }, now) {
+  const wallet = walletAt(walletOfRow(row), now, todayIn(timezone, now));
+  return { userId: id, ...wallet, heartsUpdatedAt: toIso(wallet.heartsUpdatedAt) };
+}
