@@ -8,21 +8,24 @@ import { authRoutes } from './accounts/auth-routes.js';
 import { authenticate } from './accounts/sessions.js';
 import { sweeper } from './accounts/sweeper.js';
 import { catalogueRoutes } from './catalogue/routes.js';
+import { editorRoutes } from './editor/routes.js';
 import { notFound } from './errors.js';
 import { handleError } from './http/error-handler.js';
 import { addGuards } from './http/guards.js';
 import { readJsonBodies } from './http/json-bodies.js';
 import { addOpenApi } from './http/openapi.js';
 import { webApp } from './http/web-app.js';
+import { importRoutes } from './import/routes.js';
 import { learningRoutes } from './learning/routes.js';
 
 // Each is a Fastify plugin, which finds `database`, `clock` and `settings` on its instance.
 const FEATURES = [
-  // Add a feature's routes here.
   authRoutes,
   accountRoutes,
   catalogueRoutes,
   learningRoutes,
+  editorRoutes,
+  importRoutes,
   sweeper,
   webApp,
 ];

@@ -4,6 +4,8 @@ import { parseArgs } from 'node:util';
 import { ApiError, OperatorError } from './errors.js';
 import { readSettings } from './settings.js';
 
+const flagsOf = (type, names) => Object.fromEntries(names.map((name) => [name, { type }]));
+
 // `load` gives a module with `run({ operands, flags, settings })`. `flags` are as `parseArgs` takes them.
 const COMMANDS = {
   serve: {
@@ -29,6 +31,24 @@ const COMMANDS = {
     summary: 'Copy the database to a new file, also while the server runs',
     operands: 1,
     load: () => import('./commands/backup.js'),
+  },
+  import: {
+    usage: 'FILE [--dry-run] [--track TITLE --subject TITLE] [--update] [--publish]',
+    summary: 'Import a CSV, TSV, XLSX or course file. docs/editing.md has the flags that choose columns and keys',
+    operands: 1,
+    flags: {
+      ...flagsOf('boolean', ['dry-run', 'update', 'publish']),
+      ...flagsOf('string', ['track', 'subject', 'kind', 'title', 'difficulty', 'sheet', 'header-row', 'keys']),
+      ...flagsOf('string', ['question-column', 'option-columns', 'answer-column', 'explanation-column']),
+    },
+    load: () => import('./commands/import.js'),
+  },
+  export: {
+    usage: 'TRACK [--out FILE]',
+    summary: 'Write a track, named by its title or id, as a course file',
+    operands: 1,
+    flags: { out: { type: 'string' } },
+    load: () => import('./commands/export.js'),
   },
 };
 

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../db/index.js';
 import { OperatorError } from '../errors.js';
+import { addStarterCourses } from '../import/starter-courses.js';
 
 const STOP_WAIT = 8000;
 
@@ -40,10 +41,17 @@ async function stop(app) {
   clearTimeout(giveUp);
 }
 
-export async function run({ settings }) {
+async function loadCourses(database) {
+  const { added, problems } = await addStarterCourses(database);
+  for (const { message } of problems) console.error(`Left out of the starter courses: ${message}`);
+  if (added.questions) console.log(`Added ${added.lessons} starter lessons and ${added.questions} questions.`);
+}
+
+export async function run({ flags, settings }) {
   const database = await openDatabase(settings);
   let app;
   try {
+    if (flags.courses) await loadCourses(database);
     app = await buildApp({ database, settings });
     const address = await listen(app, settings);
     const stopped = new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));

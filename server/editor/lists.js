@@ -1,0 +1,40 @@
+import { KINDS, columnsOf, itemOfRow } from './kinds.js';
+import { childOf, countItems, lineageOf, readItem } from './queries.js';
+
+async function childCounts(db, kind, items) {
+  const { child } = KINDS[kind];
+  if (!child || !items.length) return [];
+  const { parentKey } = KINDS[child];
+  const ids = items.map(({ id }) => id);
+  return db
+    .selectFrom(child)
+    .select((eb) => [`${parentKey} as id`, 'status', eb.fn.countAll().as('count')])
+    .where(parentKey, 'in', ids)
+    .groupBy([parentKey, 'status'])
+    .execute();
+}
+
+/**
+ * One page of a parent's children, drafts included, as `{ items, total, lineage }`. Lessons come without their notes.
+ * An item's `counts` has the number of its own children by status. `lineage` is the parent and all above it.
+ */
+export async function listItems(db, kind, { parentId, offset, limit }) {
+  const { parent } = KINDS[kind];
+  const lineage = parent ? await lineageOf(db, parent, await readItem(db, parent, parentId)) : [];
+  const rows = await db
+    .selectFrom(kind)
+    .select(columnsOf(kind).filter((name) => name !== 'notes'))
+    .where(childOf(kind, parentId))
+    .orderBy('order')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  const counts = await childCounts(db, kind, rows);
+  const countsOf = ({ id }) => Object.fromEntries(counts.filter((c) => c.id === id).map((c) => [c.status, c.count]));
+  return {
+    items: rows.map((row) => ({ ...itemOfRow(kind, row), counts: countsOf(row) })),
+    total: await countItems(db, kind, childOf(kind, parentId)),
+    lineage,
+  };
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { STATUSES } from '../../rules/content.js';
+import { createItem, deleteItem, updateItem } from './items.js';
+import { ID, KINDS, fieldsSchema } from './kinds.js';
+import { listItems } from './lists.js';
+import { publishReady, setStatus } from './publishing.js';
+import { readItem } from './queries.js';
+import { listReports, resolveReports } from './reports.js';
+
+const params = z.object({ id: ID });
+const PAGE = z.object({
+  offset: z.coerce.number().int().min(0).default(0),
+  limit: z.coerce.number().int().min(1).max(500).default(50),
+});
+const PUBLISH = z.object({ withQuestions: z.boolean(), withParents: z.boolean() }).partial().nullish();
+
+/** Route options that keep everyone but editors out. */
+export const forEditors = (summary, schema) => ({
+  config: { editorsOnly: true },
+  schema: { tags: ['Editor'], summary, ...schema },
+});
+
+function addItemRoutes(app, kind) {
+  const { db, read, writeAlone } = app.database;
+  const { parentKey } = KINDS[kind];
+  const draft = fieldsSchema(kind).extend(parentKey ? { [parentKey]: ID } : {});
+  const edit = draft.extend({ version: z.int(), order: z.int().min(0), status: z.enum(STATUSES) }).partial();
+  const querystring = parentKey ? PAGE.extend({ parentId: ID }) : PAGE;
+  const path = `/${kind}/:id`;
+
+  app.get(`/editor/${kind}`, forEditors('List a page, drafts included', { querystring }), ({ query }) =>
+    read((trx) => listItems(trx, kind, query)),
+  );
+
+  app.post(`/${kind}`, forEditors('Create a draft, last in order', { body: draft }), async ({ body }, reply) =>
+    reply.code(201).send(await writeAlone((trx) => createItem(trx, kind, body))),
+  );
+
+  app.get(path, forEditors('Read one', { params }), (request) => readItem(db, kind, request.params.id));
+
+  app.patch(path, forEditors('Edit, or move to another order', { params, body: edit }), (request) =>
+    writeAlone((trx) => updateItem(trx, kind, request.params.id, request.body)),
+  );
+
+  app.delete(path, forEditors('Delete what was never published', { params }), async (request, reply) => {
+    await writeAlone((trx) => deleteItem(trx, kind, request.params.id));
+    return reply.code(204).send();
+  });
+
+  app.post(`${path}/publish`, forEditors('Publish', { params, body: PUBLISH }), (request) =>
+    writeAlone((trx) => setStatus(trx, kind, request.params.id, 'published', request.body ?? {})),
+  );
+
+  app.post(`${path}/unpublish`, forEditors('Make a draft again', { params }), (request) =>
+    writeAlone((trx) => setStatus(trx, kind, request.params.id, 'draft')),
+  );
+
+  app.post(`${path}/retire`, forEditors('Retire', { params }), (request) =>
+    writeAlone((trx) => setStatus(trx, kind, request.params.id, 'retired')),
+  );
+}
+
+export async function editorRoutes(app) {
+  const { read, write, writeAlone } = app.database;
+  for (const kind of Object.keys(KINDS)) addItemRoutes(app, kind);
+
+  app.post('/subjects/:id/publish-ready', forEditors('Publish all that is ready', { params }), (request) =>
+    writeAlone((trx) => publishReady(trx, request.params.id)),
+  );
+
+  app.get('/editor/reports', forEditors('List reported questions', { querystring: PAGE }), ({ query }) =>
+    read((trx) => listReports(trx, query)),
+  );
+
+  app.delete('/questions/:id/reports', forEditors('Resolve its reports', { params }), async (request, reply) => {
+    await write((trx) => resolveReports(trx, request.params.id));
+    return reply.code(204).send();
+  });
+}

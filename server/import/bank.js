@@ -1,0 +1,83 @@
+import { pickCells, raggedTest, toQuestions } from './bank-rows.js';
+import { columnName, findHeader, settleColumns } from './columns.js';
+import { settleReading } from './keys.js';
+import { MAX_COLUMNS, refuseOverRowLimit } from './limits.js';
+import { FileRefusal, importProblem } from './problems.js';
+
+const HEADING_LENGTH = 60;
+const NO_HEADER = { row: 0, cells: [] };
+
+function chooseSheet(sheets, name) {
+  if (name === undefined) return sheets.find(({ rows }) => findHeader(rows)) ?? sheets[0];
+  const sheet = sheets.find((each) => each.name === name);
+  if (!sheet) throw new FileRefusal('no_such_sheet', { sheet: name });
+  return sheet;
+}
+
+function chooseHeader(rows, headerRow) {
+  if (headerRow === undefined) return findHeader(rows);
+  const header = headerRow === 0 ? NO_HEADER : rows.find(({ row }) => row === headerRow);
+  if (!header) throw new FileRefusal('no_such_row', { row: headerRow });
+  return header;
+}
+
+/** Each column with its first text, for the editor to choose from. */
+function headingsOf(header, rows) {
+  const sample = [header, ...rows.slice(0, 20)];
+  const width = Math.min(MAX_COLUMNS, Math.max(...sample.map(({ cells }) => cells.length)));
+  return Array.from({ length: width }, (_, index) => ({
+    column: columnName(index),
+    text: (sample.find(({ cells }) => cells[index]?.trim())?.cells[index] ?? '').trim().slice(0, HEADING_LENGTH),
+  })).filter(({ text }) => text);
+}
+
+const sheetsLeftOut = (sheets, used) =>
+  sheets.flatMap((sheet) => {
+    const header = sheet !== used && findHeader(sheet.rows);
+    return header ? importProblem('sheet_left_out', { row: header.row, sheet: sheet.name }) : [];
+  });
+
+/**
+ * Reads a bank of single-choice questions, with the editor's `choices`: any of `sheet`, `headerRow` (0 for none),
+ * `columns` and `keys`. Returns `{ entries: [{ row, question }], problems, layout }`. When the file cannot be read
+ * without a further choice there are no entries, and `layout.needs` is 'columns' or 'keys'.
+ */
+export function readBank({ sheets, isDelimited }, choices = {}) {
+  const sheet = chooseSheet(sheets, choices.sheet);
+  const found = chooseHeader(sheet.rows, choices.headerRow);
+  const header = found ?? sheet.rows[0];
+  const rows = sheet.rows.filter(({ row }) => row > header.row);
+  refuseOverRowLimit(rows.length);
+
+  const { columns, problem } = settleColumns(header.cells, choices.columns ?? {});
+  const layout = {
+    sheets: sheets.map(({ name }) => name),
+    sheet: sheet.name,
+    headerRow: header.row,
+    headings: headingsOf(header, rows),
+    columns,
+    keys: null,
+    needs: null,
+  };
+  const ask = (needs, cause) => ({
+    entries: [],
+    problems: [{ row: header.row, ...cause }],
+    layout: { ...layout, needs },
+  });
+  if (problem) return ask('columns', found ? problem : importProblem('no_header'));
+
+  const isRagged = isDelimited && header !== NO_HEADER ? raggedTest(header, rows) : () => false;
+  const picked = pickCells(rows, header, columns, isRagged);
+  const settled = choices.keys ? { reading: choices.keys } : settleReading(picked.filter(({ keys }) => keys));
+  if (settled.problem) return ask('keys', settled.problem);
+
+  const entries = toQuestions(picked, settled.reading);
+  return {
+    entries: entries.filter((entry) => !entry.problem),
+    problems: [
+      ...(choices.sheet === undefined ? sheetsLeftOut(sheets, sheet) : []),
+      ...entries.filter((entry) => entry.problem).map((entry) => ({ row: entry.row, ...entry.problem })),
+    ],
+    layout: { ...layout, keys: settled.reading },
+  };
+}

@@ -1,0 +1,56 @@
+import { format, isDateFormat } from 'numfmt';
+
+// Formats that a workbook names by number alone. 14 and 22 follow the reader's country, so they are given unambiguously.
+const BUILT_IN_FORMATS = {
+  1: '0',
+  2: '0.00',
+  3: '#,##0',
+  4: '#,##0.00',
+  9: '0%',
+  10: '0.00%',
+  11: '0.00E+00',
+  12: '# ?/?',
+  13: '# ??/??',
+  14: 'd mmmm yyyy',
+  15: 'd-mmm-yy',
+  16: 'd-mmm',
+  17: 'mmm-yy',
+  18: 'h:mm AM/PM',
+  19: 'h:mm:ss AM/PM',
+  20: 'h:mm',
+  21: 'h:mm:ss',
+  22: 'd mmmm yyyy h:mm',
+  45: 'mm:ss',
+  46: '[h]:mm:ss',
+  47: 'mm:ss.0',
+  48: '##0.0E+0',
+};
+const DAYS_FROM_1900_TO_1904 = 1462;
+const EXCEL_DIGITS = 15;
+
+/** A workbook's cell styles, as `[{ pattern, align }]`. */
+export async function readStyles(readPart, path) {
+  const patterns = { ...BUILT_IN_FORMATS };
+  const fonts = [];
+  const styles = [];
+  let section;
+  const open = (name, attributes) => {
+    if (['numFmts', 'fonts', 'cellStyleXfs', 'cellXfs', 'dxfs'].includes(name)) section = name;
+    else if (section === 'numFmts' && name === 'numFmt') patterns[+attributes().numFmtId] = attributes().formatCode;
+    else if (section === 'fonts' && name === 'font') fonts.push({});
+    else if (section === 'fonts' && name === 'vertAlign') fonts.at(-1).align = attributes().val;
+    else if (section === 'cellXfs' && name === 'xf') {
+      const { numFmtId, fontId } = attributes();
+      styles.push({ pattern: patterns[+numFmtId], align: fonts[+fontId]?.align });
+    }
+  };
+  await readPart(path, { open });
+  return styles;
+}
+
+/** A number as the spreadsheet shows it: 25% and not 0.25, a date and not its serial number. */
+export function numberText(number, pattern, is1904) {
+  if (!pattern || /^(general|@)$/i.test(pattern)) return String(Number(number.toPrecision(EXCEL_DIGITS)));
+  const value = is1904 && isDateFormat(pattern) ? number + DAYS_FROM_1900_TO_1904 : number;
+  return format(pattern, value, { throws: false, invalid: '#VALUE!', overflow: '#NUM!' });
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { DIFFICULTIES, MAX_LENGTH, subjectProblems } from '../../rules/content.js';
+import { KEY_READINGS } from './keys.js';
+
+const letters = (pattern, error) => z.string().toUpperCase().regex(pattern, error);
+const COLUMN = letters(/^[A-Z]{1,2}$/, 'Must be a column letter, such as B');
+
+/** What an editor may choose about a spreadsheet. The API's query and the command's flags both hold these, as text. */
+export const CHOICES = z
+  .object({
+    sheet: z.string(),
+    headerRow: z.coerce.number().int().min(0),
+    questionColumn: COLUMN,
+    optionColumns: letters(/^[A-Z]{1,2}(,[A-Z]{1,2})*$/, 'Must be column letters, such as C,D,E,F'),
+    answerColumn: COLUMN,
+    explanationColumn: letters(/^[A-Z]{0,2}$/, 'Must be a column letter, or empty for none'),
+    keys: z.enum(KEY_READINGS),
+    title: z
+      .string()
+      .trim()
+      .refine((title) => !subjectProblems({ title }).length, `Must have 1–${MAX_LENGTH.title} characters`),
+    difficulty: z.enum(DIFFICULTIES),
+  })
+  .partial();
+
+/** The choices as `readBank` takes them. */
+export const readingChoices = (choices) => ({
+  sheet: choices.sheet,
+  headerRow: choices.headerRow,
+  keys: choices.keys,
+  columns: {
+    prompt: choices.questionColumn,
+    options: choices.optionColumns?.split(','),
+    answer: choices.answerColumn,
+    explanation: choices.explanationColumn,
+  },
+});

@@ -1,0 +1,99 @@
+import { MAX_OPTIONS, MIN_OPTIONS } from '../../rules/content.js';
+import { strictForm, withLatinDigits } from '../../rules/typed.js';
+import { MAX_COLUMNS, MAX_TITLE_ROWS } from './limits.js';
+import { importProblem } from './problems.js';
+
+const MAX_HEADING_LENGTH = 200;
+const ALPHABETS = ['abcdefgh', 'কখগঘঙচছজ'];
+
+const namesOf = (source) => new RegExp(`^(?:${source.normalize('NFC')})$`);
+
+const ROLE_NAMES = Object.entries({
+  prompt: namesOf('(?:quiz |mcq )?(?:questions?|ques|qn|q|prompt|stem)(?: ?(?:text|title))?|প্রশ্ন(?:সমূহ|াবল[িী])?'),
+  answer: namesOf(
+    '(?:correct|right) ?(?:answers?|ans|option|choice)?(?: ?(?:key|letter|number|no|text))?|' +
+      '(?:answers?|ans)(?: ?(?:key|letter|text))?|key|(?:সঠিক )?উত্তর(?:মালা)?|সঠিক (?:অপশন|বিকল্প)',
+  ),
+  explanation: namesOf('(?:answer )?explanations?|explain|rationale|reason|solution|feedback|ব্যাখ্যা|সমাধান'),
+});
+const OPTION_NAME = namesOf('(?:(?:options?|opt|op|choice|answer|ans|অপশন|বিকল্প|উত্তর) ?)?(.)');
+const LANGUAGE = /(?:^| )(?:english|bangla|bengali|eng?|bn|ইংরেজি|বাংলা)(?= |$)/g;
+
+/** Which option, from 0, a letter names: A or ক is the first. -1 for any other text. */
+export const letterIndex = (text) =>
+  text.length === 1 ? Math.max(...ALPHABETS.map((letters) => letters.indexOf(text.toLowerCase()))) : -1;
+
+export const columnIndex = (name) =>
+  [...name.toUpperCase()].reduce((n, char) => n * 26 + char.charCodeAt(0) - 64, 0) - 1;
+
+export const columnName = (index) =>
+  (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+function roleOfName(name) {
+  const words = name
+    .replace(/(?:[\s_.:()[\]*?।-]|ঃ)+/g, ' ')
+    .replace(LANGUAGE, '')
+    .trim();
+  const role = ROLE_NAMES.find(([, names]) => names.test(words))?.[0];
+  if (role) return role;
+  const label = words.match(OPTION_NAME)?.[1] ?? '';
+  const place = /[1-8]/.test(label) ? Number(label) : letterIndex(label) + 1;
+  return place ? `option ${place}` : null;
+}
+
+/** 'prompt', 'answer', 'explanation', 'option 1'… or null. A remark may follow: "Answer 1 - max 75 characters". */
+function roleOf(heading) {
+  if (heading.length > MAX_HEADING_LENGTH) return null;
+  const name = withLatinDigits(strictForm(heading)).toLowerCase();
+  return roleOfName(name) ?? roleOfName(name.replace(/(?: [-–—] |[([\n/]).*/s, ''));
+}
+
+/** The columns that each role could be in, as a Map. */
+function rolesOf(cells) {
+  const roles = new Map();
+  cells.slice(0, MAX_COLUMNS).forEach((heading, index) => {
+    const role = roleOf(heading);
+    if (role) roles.set(role, [...(roles.get(role) ?? []), columnName(index)]);
+  });
+  return roles;
+}
+
+const optionRoles = (roles) => [...roles.keys()].filter((role) => role.startsWith('option')).sort();
+
+export function findHeader(rows) {
+  return rows.slice(0, MAX_TITLE_ROWS).find(({ cells }) => {
+    const roles = rolesOf(cells);
+    return roles.has('prompt') && roles.has('answer') && optionRoles(roles).length >= MIN_OPTIONS;
+  });
+}
+
+/**
+ * Settles the columns, by letter, from the header and the editor's `chosen` ones. Returns
+ * `{ columns: { prompt, options, answer, explanation }, problem? }`; with a problem, `columns` is only a suggestion.
+ */
+export function settleColumns(headerCells, chosen) {
+  const roles = rolesOf(headerCells);
+  const first = (role) => roles.get(role)?.[0] ?? null;
+  const columns = {
+    prompt: chosen.prompt ?? first('prompt'),
+    options: chosen.options ?? optionRoles(roles).map(first),
+    answer: chosen.answer ?? first('answer'),
+    explanation: (chosen.explanation ?? first('explanation')) || null,
+  };
+  const isChosen = (role) => chosen[role.startsWith('option') ? 'options' : role] !== undefined;
+  const [role, rivals] = [...roles].find(([name, found]) => found.length > 1 && !isChosen(name)) ?? [];
+  if (role) {
+    const values = { role: role.replace('prompt', 'question'), columns: rivals.join(', ') };
+    return { columns, problem: importProblem('ambiguous_columns', values) };
+  }
+  const { prompt, options, answer, explanation } = columns;
+  const used = [prompt, ...options, answer, explanation].filter(Boolean);
+  const hasGap = !chosen.options && optionRoles(roles).some((name, index) => name !== `option ${index + 1}`);
+  const isUsable =
+    prompt &&
+    answer &&
+    options.length >= MIN_OPTIONS &&
+    options.length <= MAX_OPTIONS &&
+    new Set(used).size === used.length;
+  return isUsable && !hasGap ? { columns } : { columns, problem: importProblem('unusable_columns') };
+}

@@ -1,0 +1,109 @@
+import { MAX_LESSON_QUESTIONS, lessonPublishProblems } from '../../rules/content.js';
+import { itemProblems } from '../editor/items.js';
+import { KINDS, fieldsOf, hasSameFields } from '../editor/kinds.js';
+import { batchesOf, childOf, findItems } from '../editor/queries.js';
+import { readTrackContent } from './course-file.js';
+import { derivedId, identityOf } from './identity.js';
+import { emptyPlan } from './plan.js';
+import { fieldProblem, importProblem } from './problems.js';
+
+/** Returns `match(given)`, which gives the `id` of a file's item and the `stored` sibling that it is, if any. */
+function matcherOf(kind, parentId, siblings) {
+  const byId = new Map(siblings.map((item) => [item.id, item]));
+  const byIdentity = new Map(siblings.toReversed().map((item) => [identityOf(kind, item), item]));
+  return (given) => {
+    if (given.id) return { id: given.id, stored: byId.get(given.id) };
+    const identity = identityOf(kind, given);
+    const id = derivedId(parentId, identity);
+    const stored = byId.get(id) ?? byIdentity.get(identity);
+    return { id: stored?.id ?? id, stored };
+  };
+}
+
+/** Those of the file's own ids that are in the database, wherever they are. */
+async function takenIds(db, course) {
+  const taken = new Set();
+  let items = [course];
+  for (const [kind, { child }] of Object.entries(KINDS)) {
+    for (const ids of batchesOf(items.flatMap(({ id }) => id ?? []))) {
+      for (const { id } of await db.selectFrom(kind).select('id').where('id', 'in', ids).execute()) taken.add(id);
+    }
+    items = items.flatMap((item) => item[child] ?? []);
+  }
+  return taken;
+}
+
+function placeProblem({ id, stored, isOverLimit }, { seen, taken }) {
+  if (seen.has(id)) return importProblem('repeated_id');
+  if (stored) return null;
+  if (taken.has(id)) return importProblem('other_parent');
+  return isOverLimit ? importProblem('lesson_full', { max: MAX_LESSON_QUESTIONS }) : null;
+}
+
+/** Plans one parent's children and all under them, and returns those that it adds. */
+function planChildren(kind, parentId, givenItems, path, context) {
+  const { plan, seen, childrenOf, isStarter } = context;
+  const { parentKey, child, defaults } = KINDS[kind];
+  const siblings = childrenOf(kind, parentId);
+  const match = matcherOf(kind, parentId, siblings);
+  const added = [];
+  let liveCount = siblings.filter(({ status }) => status !== 'retired').length;
+
+  givenItems.forEach((given, index) => {
+    const place = [...path, given.title || `#${index + 1}`];
+    const report = (problem) => {
+      const where = place.join(' › ');
+      plan.problems.push({ ...problem, row: null, where, message: `${where}: ${problem.message}` });
+    };
+    const { id, stored } = match(given);
+    const status = stored?.status ?? given.status ?? (isStarter ? 'published' : 'draft');
+    const fields = fieldsOf(kind, stored && isStarter ? stored : { ...defaults, ...stored, ...given });
+    const isSame = stored && hasSameFields(kind, fields, stored);
+    const isLive = status !== 'retired';
+    const isOverLimit = kind === 'questions' && isLive && liveCount >= MAX_LESSON_QUESTIONS;
+    const problem =
+      placeProblem({ id, stored, isOverLimit }, context) ??
+      (isSame ? null : itemProblems(kind, { ...fields, status }).map(fieldProblem)[0]);
+    if (problem) return report(problem);
+    seen.add(id);
+
+    const item = { ...fields, id, status, ...(parentKey && { [parentKey]: parentId }) };
+    if (!stored) {
+      item.order = siblings.length + added.length;
+      liveCount += Number(isLive);
+      added.push(item);
+      plan.added[kind].push(item);
+    } else if (!isSame) plan.updated.push({ kind, item: { ...stored, ...fields }, before: stored });
+    else if (!child) plan.unchanged++;
+    if (!child) return;
+
+    const children = planChildren(child, id, given[child], place, context);
+    if (kind !== 'lessons' || stored || status !== 'published') return;
+    const [tooShort] = lessonPublishProblems(children.filter((question) => question.status === 'published').length);
+    if (!tooShort) return;
+    item.status = 'draft';
+    report(fieldProblem(tooShort));
+  });
+  return added;
+}
+
+function planTrack(course, trackId, context) {
+  const plan = emptyPlan(trackId);
+  planChildren('tracks', '', [course], [], { ...context, plan, seen: new Set() });
+  return plan;
+}
+
+/** The plan for an empty catalogue. */
+export const planNewCourse = (course) => planTrack(course, null, { childrenOf: () => [], taken: new Set() });
+
+/**
+ * Plans a course file's import. New items are added with the file's status, or as drafts, and known ones take the
+ * file's text but keep their status and order. For a starter course, new items are published and known ones left alone.
+ */
+export async function planCourse(db, course, { isStarter = false } = {}) {
+  const tracks = await findItems(db, 'tracks', childOf('tracks'));
+  const { id } = matcherOf('tracks', '', tracks)(course);
+  const contentOf = await readTrackContent(db, id);
+  const childrenOf = (kind, parentId) => (kind === 'tracks' ? tracks : contentOf(kind, parentId));
+  return planTrack(course, id, { childrenOf, isStarter, taken: await takenIds(db, course) });
+}

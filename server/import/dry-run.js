@@ -1,0 +1,12 @@
+import { fieldsOf } from '../editor/kinds.js';
+import { planNewCourse } from './course-plan.js';
+
+/** A file's good questions and its problems, judged with no database. */
+export function dryRunOf({ course, entries, problems }) {
+  if (!course) return { questions: entries.map(({ question }) => question), problems };
+  const plan = planNewCourse(course);
+  return {
+    questions: plan.added.questions.map((question) => fieldsOf('questions', question)),
+    problems: plan.problems,
+  };
+}

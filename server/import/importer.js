@@ -1,0 +1,52 @@
+// The one importer behind the Editor and the `import` command: read a file, plan it, show the plan, store it.
+import { fieldsOf } from '../editor/kinds.js';
+import { readItem } from '../editor/queries.js';
+import { planBank } from './bank-plan.js';
+import { readBank } from './bank.js';
+import { readingChoices } from './choices.js';
+import { planCourse } from './course-plan.js';
+import { approvalOf, countAdded } from './plan.js';
+import { FileRefusal } from './problems.js';
+import { readSource } from './source.js';
+
+const SAMPLE_SIZE = 3;
+const NAME_LENGTH = 120;
+
+/** `{ course }` for a course file, and `{ entries, problems, layout }` for a spreadsheet. It needs no database. */
+export async function readImport(bytes, choices) {
+  const source = await readSource(bytes);
+  return source.course ? source : readBank(source, readingChoices(choices));
+}
+
+export async function planImport(db, file, { subjectId, ...choices }) {
+  if (file.course) return planCourse(db, file.course);
+  if (!subjectId) throw new FileRefusal('needs_subject');
+  const plan = await planBank(db, file.entries, await readItem(db, 'subjects', subjectId), choices);
+  return { ...plan, problems: file.problems };
+}
+
+function describeUpdate({ kind, item, before, row = null }) {
+  const isChanged = (field) => JSON.stringify(item[field]) !== JSON.stringify(before[field]);
+  const [was, now] = [before, item].map(({ type, options, correct }) => (type === 'single' ? options[correct] : null));
+  return {
+    row,
+    name: (before.title ?? before.prompt).slice(0, NAME_LENGTH).toWellFormed(),
+    fields: Object.keys(fieldsOf(kind, item)).filter(isChanged),
+    key: was && now && was !== now ? { was, now } : null,
+  };
+}
+
+/** What a plan would do. `layout` is a spreadsheet's, and `title` a course's. */
+export const previewOf = (file, plan) => ({
+  trackId: plan.trackId,
+  title: file.course?.title ?? null,
+  layout: file.layout ?? null,
+  added: countAdded(plan),
+  publishedQuestions: plan.added.questions.filter(({ status }) => status === 'published').length,
+  unexplained: plan.added.questions.filter(({ explanation }) => !explanation).length,
+  sample: plan.added.questions.slice(0, SAMPLE_SIZE).map((question) => fieldsOf('questions', question)),
+  updates: plan.updated.map(describeUpdate),
+  unchanged: plan.unchanged,
+  problems: plan.problems,
+  approval: approvalOf(plan),
+});

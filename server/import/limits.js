@@ -1,0 +1,20 @@
+import { FileRefusal } from './problems.js';
+
+export const MAX_FILE_MB = 20;
+export const MAX_UNPACKED_MB = 100;
+export const MAX_ROWS = 50_000;
+export const MAX_COLUMNS = 100;
+export const MB = 1024 * 1024;
+
+/** How many filled rows may come before the header. */
+export const MAX_TITLE_ROWS = 50;
+
+export function refuseOverRowLimit(count) {
+  if (count > MAX_ROWS) throw new FileRefusal('too_many_rows', { max: MAX_ROWS });
+}
+
+/** Returns a counter to call for each filled row, so that reading stops early in a file that is far too long. */
+export function rowCounter() {
+  let count = -MAX_TITLE_ROWS;
+  return () => refuseOverRowLimit(++count);
+}

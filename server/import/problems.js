@@ -1,0 +1,53 @@
+// An import's problems are `{ code, ...values, message }`. The app translates `code`, as it does for the rules' problems.
+import { ApiError, describeProblems } from '../errors.js';
+
+const READINGS = { letter: 'letters', position: 'positions from 1', index: 'positions from 0', text: 'option text' };
+
+const MESSAGES = {
+  file_too_large: ({ max }) => `The file is larger than ${max} MB. Split it`,
+  unpacks_too_large: ({ max }) => `The file unpacks to more than ${max} MB. Split it`,
+  too_many_rows: ({ max }) => `The file has more than ${max} rows. Split it`,
+  empty_file: () => 'The file is empty',
+  not_a_spreadsheet: () => 'This is not a spreadsheet that can be read. Save it as XLSX or CSV UTF-8',
+  not_a_course: ({ reason }) => `This is not a course file: ${reason}`,
+  no_such_sheet: ({ sheet }) => `The file has no sheet named "${sheet}"`,
+  no_such_row: ({ row }) => `Row ${row} is empty, so it cannot be the header`,
+  needs_subject: () => "Choose the subject that the spreadsheet's questions go into",
+  no_header: () => 'No row names a question column, two or more option columns and an answer column. Choose them',
+  ambiguous_columns: ({ role, columns }) => `Columns ${columns} could each be the ${role}. Choose the columns`,
+  unusable_columns: () => 'Choose a question column, 2–6 option columns and an answer column, all different',
+  ambiguous_keys: ({ answer, readings }) =>
+    `The answers are ambiguous: "${answer}" marks different options when read as ` +
+    `${readings.map((reading) => READINGS[reading]).join(' or as ')}. Choose how to read them`,
+  zero_key: () => 'The answers are ambiguous: this one is 0, so they may count from 0. Choose how to read them',
+  sheet_left_out: ({ sheet }) => `Sheet "${sheet}" also holds questions. Import it on its own by choosing that sheet`,
+  broken_quotes: () => 'A quotation mark that opens a cell does not close it',
+  ragged_row: () => 'The row has more cells than the header. Put quotes round text that holds the separator',
+  bad_encoding: () => 'The row holds characters that could not be read. Save the file as CSV UTF-8',
+  error_cell: ({ value }) => `A cell holds the spreadsheet error ${value}`,
+  no_key: () => 'The answer is blank',
+  unknown_key: ({ answer, reading }) => `The answer "${answer}" names no single option, read as ${READINGS[reading]}`,
+  repeated_row: ({ other }) => `The same question as row ${other}`,
+  conflicting_rows: ({ other }) => `The same question as row ${other}, with another answer`,
+  repeated_id: () => 'An earlier item in the file is the same item',
+  lesson_full: ({ max }) => `A lesson holds at most ${max} questions`,
+  other_parent: () => 'An item with this id exists elsewhere in the catalogue',
+};
+
+const LIMITS = ['file_too_large', 'unpacks_too_large', 'too_many_rows'];
+
+export const IMPORT_PROBLEM_CODES = Object.keys(MESSAGES);
+
+export const importProblem = (code, values) => ({ code, ...values, message: MESSAGES[code](values) });
+
+/** One of the rules' problems, worded. */
+export const fieldProblem = (problem) => ({ ...problem, message: describeProblems([problem]) });
+
+/** The file as a whole cannot be read. */
+export class FileRefusal extends ApiError {
+  constructor(code, values) {
+    const problem = importProblem(code, values);
+    const [status, name] = LIMITS.includes(code) ? [413, 'too_large'] : [400, 'unreadable_file'];
+    super(status, name, problem.message, { problems: [problem] });
+  }
+}

@@ -1,0 +1,26 @@
+import { createItem } from '../editor/items.js';
+import { ID } from '../editor/kinds.js';
+import { childOf, findItems } from '../editor/queries.js';
+import { OperatorError } from '../errors.js';
+import { identityOf } from './identity.js';
+
+/** The track, or a track's subject, that a command names by its title or id. */
+export async function findNamed(db, kind, parentId, name) {
+  const items = await findItems(db, kind, childOf(kind, parentId));
+  const identity = identityOf(kind, { title: name });
+  const found = items.filter((item) => item.id === name.toLowerCase() || identityOf(kind, item) === identity);
+  if (found.length > 1) {
+    throw new OperatorError(`Several ${kind} are named "${name}". Give an id: ${found.map(({ id }) => id).join(', ')}`);
+  }
+  if (!found.length && ID.safeParse(name).success) throw new OperatorError(`None of the ${kind} has the id ${name}.`);
+  return found[0];
+}
+
+/** The id of the named subject. It and its track are created as drafts if they are missing. */
+export async function ensureSubject(trx, { track: trackName, subject: title, kind = 'school' }) {
+  const { id: trackId } =
+    (await findNamed(trx, 'tracks', null, trackName)) ??
+    (await createItem(trx, 'tracks', { kind, title: trackName.trim() }));
+  const subject = await findNamed(trx, 'subjects', trackId, title);
+  return (subject ?? (await createItem(trx, 'subjects', { trackId, title: title.trim() }))).id;
+}
