@@ -49,7 +49,7 @@ function clientOf(app, token) {
   const call = (method) => async (url, payload, headers) => {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
-    const isJson = reply.body && /json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
+    const isJson = reply.body && /\/json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
     return { status: reply.statusCode, body: isJson ? reply.json() : reply.rawPayload, headers: reply.headers };
   };
   return Object.fromEntries(['get', 'post', 'patch', 'put', 'delete'].map((name) => [name, call(name.toUpperCase())]));

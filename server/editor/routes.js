@@ -18,7 +18,7 @@ const PUBLISH = z.object({ withQuestions: z.boolean(), withParents: z.boolean() 
 /** Route options that keep everyone but editors out. */
 export const forEditors = (summary, schema) => ({
   config: { editorsOnly: true },
-  schema: { tags: ['Editor'], summary, ...schema },
+  schema: { summary, ...schema },
 });
 
 function addItemRoutes(app, kind) {

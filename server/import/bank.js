@@ -1,5 +1,5 @@
 import { pickCells, raggedTest, toQuestions } from './bank-rows.js';
-import { columnName, findHeader, settleColumns } from './columns.js';
+import { columnName, findHeader, missingRoles, nearestHeader, settleColumns } from './columns.js';
 import { settleReading } from './keys.js';
 import { MAX_COLUMNS, refuseOverRowLimit } from './limits.js';
 import { FileRefusal, importProblem } from './problems.js';
@@ -15,7 +15,7 @@ function chooseSheet(sheets, name) {
 }
 
 function chooseHeader(rows, headerRow) {
-  if (headerRow === undefined) return findHeader(rows);
+  if (headerRow === undefined) return nearestHeader(rows);
   const header = headerRow === 0 ? NO_HEADER : rows.find(({ row }) => row === headerRow);
   if (!header) throw new FileRefusal('no_such_row', { row: headerRow });
   return header;
@@ -44,8 +44,7 @@ const sheetsLeftOut = (sheets, used) =>
  */
 export function readBank({ sheets, isDelimited }, choices = {}) {
   const sheet = chooseSheet(sheets, choices.sheet);
-  const found = chooseHeader(sheet.rows, choices.headerRow);
-  const header = found ?? sheet.rows[0];
+  const header = chooseHeader(sheet.rows, choices.headerRow);
   const rows = sheet.rows.filter(({ row }) => row > header.row);
   refuseOverRowLimit(rows.length);
 
@@ -64,7 +63,8 @@ export function readBank({ sheets, isDelimited }, choices = {}) {
     problems: [{ row: header.row, ...cause }],
     layout: { ...layout, needs },
   });
-  if (problem) return ask('columns', found ? problem : importProblem('no_header'));
+  const missing = missingRoles(header);
+  if (problem) return ask('columns', missing.length ? importProblem('no_header', { missing }) : problem);
 
   const isRagged = isDelimited && header !== NO_HEADER ? raggedTest(header, rows) : () => false;
   const picked = pickCells(rows, header, columns, isRagged);
@@ -76,6 +76,7 @@ export function readBank({ sheets, isDelimited }, choices = {}) {
     entries: entries.filter((entry) => !entry.problem),
     problems: [
       ...(choices.sheet === undefined ? sheetsLeftOut(sheets, sheet) : []),
+      ...(entries.length ? [] : [importProblem('no_rows', { row: header.row })]),
       ...entries.filter((entry) => entry.problem).map((entry) => ({ row: entry.row, ...entry.problem })),
     ],
     layout: { ...layout, keys: settled.reading },

@@ -60,12 +60,22 @@ function rolesOf(cells) {
 
 const optionRoles = (roles) => [...roles.keys()].filter((role) => role.startsWith('option')).sort();
 
-export function findHeader(rows) {
-  return rows.slice(0, MAX_TITLE_ROWS).find(({ cells }) => {
-    const roles = rolesOf(cells);
-    return roles.has('prompt') && roles.has('answer') && optionRoles(roles).length >= MIN_OPTIONS;
-  });
+/** Which of 'question', 'options' and 'answer' a row does not name. */
+export function missingRoles({ cells }) {
+  const roles = rolesOf(cells);
+  const found = {
+    question: roles.has('prompt'),
+    options: optionRoles(roles).length >= MIN_OPTIONS,
+    answer: roles.has('answer'),
+  };
+  return Object.keys(found).filter((role) => !found[role]);
 }
+
+export const findHeader = (rows) => rows.slice(0, MAX_TITLE_ROWS).find((row) => !missingRoles(row).length);
+
+/** The first of the rows that look most like a header. */
+export const nearestHeader = (rows) =>
+  rows.slice(0, MAX_TITLE_ROWS).sort((a, b) => missingRoles(a).length - missingRoles(b).length)[0];
 
 /**
  * Settles the columns, by letter, from the header and the editor's `chosen` ones. Returns

@@ -8,6 +8,8 @@ import { readXlsx } from './xlsx.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const HEAD_LENGTH = 1024;
+// Binary data, a PDF or a web page. One stray NUL only makes a bad row.
+const OTHER_FORMAT = /\0.*\0|^\s*(%PDF-|<[?!a-z])/is;
 
 function refuseOverSize(bytes, max) {
   if (bytes.length > max * MB) throw new FileRefusal('file_too_large', { max });
@@ -22,7 +24,7 @@ export async function readSource(bytes) {
   if (isCourse) return { course: parseCourse(legacyHookDecode(bytes)) };
 
   const isDelimited = !head.startsWith(ZIP_SIGNATURE);
-  if (isDelimited && /\0|^\s*(%PDF-|<[?!a-z])/i.test(head)) throw new FileRefusal('not_a_spreadsheet');
+  if (isDelimited && OTHER_FORMAT.test(head)) throw new FileRefusal('not_a_spreadsheet');
   const allSheets = isDelimited ? [{ name: '', rows: readCsv(legacyHookDecode(bytes)) }] : await readXlsx(bytes);
   const sheets = allSheets.filter(({ rows }) => rows.length);
   if (!sheets.length) throw new FileRefusal('empty_file');
