@@ -3,7 +3,7 @@ import { lettersOf } from './letters.js';
 import { plainText } from './markup.js';
 import { shuffled } from './random.js';
 import { primaryLanguage, scriptOf } from './scripts.js';
-import { MAX_TILES } from './tiles.js';
+import { MAX_TILES, isBuiltByWord } from './tiles.js';
 
 // How a question is laid out for answering: the order of its cards, its tiles and its special keys.
 
@@ -42,7 +42,7 @@ export function matchOrder(question, random) {
   return { left, right: isSolved ? [...right.slice(1), right[0]] : right };
 }
 
-const piecesOf = (answer, byWord) => (byWord ? answer.trim().split(/\s+/) : lettersOf(answer.replace(/\s/g, '')));
+const piecesOf = (answer, byWord) => (byWord ? answer.trim().split(/\s+/) : lettersOf(answer.trim()));
 
 /**
  * The shuffled tiles of a typed question, or null. An answer that a Latin or Bangla keyboard cannot type gets its own
@@ -53,7 +53,7 @@ export function tilesOf(question, neighbours, random) {
   const [answer] = question.correct;
   const script = scriptOf(answer);
   if (script === 'latin' || script === 'bangla') return null;
-  const byWord = answer.trim().includes(' ');
+  const byWord = isBuiltByWord(question);
   const own = piecesOf(answer, byWord);
   const others = neighbours
     .flatMap(({ type, correct, options }) => (type === 'typed' ? correct : options))

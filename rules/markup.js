@@ -1,7 +1,8 @@
 // Markup for the language being learnt: `[[text]]`, `[[text::romanisation]]` and `漢字《かんじ》`. See docs/courses.md.
 
-const SPAN = /\[\[(.+?)(?:::(.+?))?\]\]/g;
-const FURIGANA = /([\u3400-\u9fff々ヶ]+)《([^《》\n]+)》/g;
+// A span stops at the next opening brackets and a kanji run is bounded, so that unclosed markup is not searched twice.
+const SPAN = /\[\[((?:(?!\[\[).)+?)\]\]/g;
+const FURIGANA = /([\u3400-\u9fff々ヶ]{1,40})《([^《》\n]+)》/g;
 
 /** Cuts `text` at each match of `pattern`, into `{ text }` and whatever `toPart` makes of a match. */
 export function cut(text, pattern, toPart) {
@@ -16,12 +17,16 @@ export function cut(text, pattern, toPart) {
   return parts;
 }
 
+function markedSpan([, inner]) {
+  const [, text = inner, romanisation] = inner.match(/^(.+?)::(.+)$/) ?? [];
+  return { text, isMarked: true, romanisation };
+}
+
 /** `[{ text, isMarked?, romanisation? }]`. A span's text still holds its furigana. */
-export const spansOf = (text) =>
-  cut(text, SPAN, ([, inner, romanisation]) => ({ text: inner, isMarked: true, romanisation }));
+export const spansOf = (text) => cut(text, SPAN, markedSpan);
 
 /** `[{ text, reading? }]` */
 export const rubyPartsOf = (text) => cut(text, FURIGANA, ([, kanji, reading]) => ({ text: kanji, reading }));
 
 /** The text as it is written, with no markup, furigana or romanisation. */
-export const plainText = (text) => text.replace(SPAN, '$1').replace(FURIGANA, '$1');
+export const plainText = (text) => text.replace(SPAN, (...match) => markedSpan(match).text).replace(FURIGANA, '$1');

@@ -18,7 +18,7 @@ const LTR_LETTERS = new RegExp(
   ['a-zà-ž', RANGES.bangla, RANGES.cjk, RANGES.other].map((r) => `[${r}]`).join('|'),
   'gi',
 );
-const TERM = '\\(*[-−]?[\\da-z][\\da-z.,²³%]{0,30}\\)*';
+const TERM = '\\({0,10}[-−]?[\\da-z][\\da-z.,²³%]{0,30}\\)*';
 const SUM = new RegExp(`${TERM}(?: *[-+−*/×÷=^<>] *${TERM})+`, 'gi');
 
 export const primaryLanguage = (code) => code?.toLowerCase().split(/[-_]/)[0] ?? null;

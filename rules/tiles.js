@@ -1,28 +1,40 @@
 import { plainText } from './markup.js';
-import { isAccepted, looseForm } from './typed.js';
+import { MAX_TYPED_LENGTH, comparableForm } from './typed.js';
 
 export const MAX_TILES = 16;
 
-const separatorOf = ({ correct }) => (correct[0].trim().includes(' ') ? ' ' : '');
+// Tiles of bare punctuation fit anywhere, so the number of orders tried is capped.
+const MAX_ORDERS = 5000;
+
+export const isBuiltByWord = ({ correct }) => /\s/.test(correct[0].trim());
 
 /** The typed answer that some tiles make, in the order given. */
-export const joinTiles = (question, tiles) => tiles.map(plainText).join(separatorOf(question));
+export const joinTiles = (question, tiles) => tiles.map(plainText).join(isBuiltByWord(question) ? ' ' : '');
 
 /** Whether some order of some of the question's own tiles is a right answer. */
 export function canBuildAnswer(question) {
-  const skeleton = (text) => looseForm(text).replace(/[\p{P}\s]/gu, '');
-  const answers = question.correct.map(skeleton);
+  const { correct, exact, tiles } = question;
+  const accepted = correct.map((answer) => comparableForm(answer, exact));
+  const skeleton = (form) => (exact ? form : form.replace(/[\s.,،、।。!?؟¿¡]/g, ''));
+  const skeletons = accepted.map(skeleton);
   const tried = new Set();
   const search = (placed, left) => {
     const text = joinTiles(question, placed);
-    if (placed.length && isAccepted(question, text)) return true;
-    // Tiles of bare punctuation fit anywhere, so the number of orders tried is capped.
-    if (tried.has(text) || tried.size > 5000) return false;
-    tried.add(text);
-    const start = skeleton(text);
-    if (!answers.some((answer) => answer.startsWith(start))) return false;
+    // Different tiles can spell the same start, and then leave different ones to go on with.
+    const state = JSON.stringify([text, left.map((tile) => tiles.indexOf(tile))]);
+    if (text.length > 2 * MAX_TYPED_LENGTH || tried.has(state) || tried.size > MAX_ORDERS) return false;
+    tried.add(state);
+    const form = comparableForm(text, exact);
+    if (placed.length && accepted.includes(form)) return true;
+    const start = skeleton(form);
+    if (!skeletons.some((answer) => answer.startsWith(start))) return false;
     const without = (index) => left.filter((_, other) => other !== index);
     return left.some((tile, index) => search([...placed, tile], without(index)));
   };
-  return search([], question.tiles);
+  // The tiles that say something are tried before those of bare punctuation.
+  const weight = (tile) => skeleton(comparableForm(plainText(tile), exact)).length;
+  return search(
+    [],
+    [...tiles].sort((a, b) => weight(b) - weight(a)),
+  );
 }

@@ -20,7 +20,7 @@ function withoutClosingMarks(text) {
   let end = text.length;
   while (end > 0 && CLOSING.includes(text[end - 1])) end--;
   const body = text.slice(0, end);
-  const factorial = /[\d)\]]$|^[a-z]$/.test(body) && text.slice(end).match(/^!+/);
+  const factorial = /[\p{N})\]]$|^[a-z]$/u.test(body) && text.slice(end).match(/^!+/);
   return factorial ? body + factorial[0] : body;
 }
 
@@ -30,13 +30,14 @@ export function looseForm(text) {
   const folded = withLatinDigits(strictForm(modern))
     .replace(/[０-９Ａ-Ｚａ-ｚ．！？，]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_SHIFT))
     .toLowerCase()
-    .replace(/[\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g, '-')
+    .replace(/[\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g, '-');
+  const bare = folded
     .replace(/[¿¡、]/g, '')
     .replace(/([\p{L}\p{M}])[,،]/gu, '$1 ')
     .replace(/\s+/g, ' ')
     .trim();
   // An answer that is nothing but punctuation is compared as it stands.
-  return withoutClosingMarks(folded) || folded;
+  return withoutClosingMarks(bare) || folded;
 }
 
 export const comparableForm = (text, exact) => (exact ? strictForm(text) : looseForm(text));
