@@ -44,6 +44,14 @@ export function createContentCache({ storage, call }) {
     await storage.remove(keys.filter((key) => isUnwanted(...key.slice(LESSON_PREFIX.length).split(':'))));
   }
 
+  /** An app that died between saving a lesson and removing its predecessor holds both, and could play the old one. */
+  async function removeSuperseded(lessons) {
+    const keys = new Set(await storage.keys(LESSON_PREFIX));
+    const held = lessons.filter(({ id, hash }) => keys.has(lessonKey(id, hash)));
+    const current = new Map(held.map(({ id, hash }) => [id, hash]));
+    await removeLessons((id, hash) => current.has(id) && current.get(id) !== hash);
+  }
+
   return {
     heldLessons,
     readOutlines,
@@ -85,8 +93,10 @@ export function createContentCache({ storage, call }) {
      * A stale lesson stays playable until its successor is saved. It stops early once `isWanted()` is false.
      */
     async download(outlines, { onProgress, isWanted }) {
+      const wanted = inPlayOrder(outlines);
+      await removeSuperseded(wanted);
       const held = await heldLessons();
-      const ids = inPlayOrder(outlines).flatMap(({ id, hash }) => (held.get(id) === hash ? [] : id));
+      const ids = wanted.flatMap(({ id, hash }) => (held.get(id) === hash ? [] : id));
       for (let done = 0; done < ids.length;) {
         onProgress({ done, total: ids.length, held });
         const batch = ids.slice(done, done + (done ? BATCH : FIRST_BATCH));

@@ -28,15 +28,17 @@ export function createStorage(device, { onFull }) {
     }
   }
 
-  /** Saves what cannot be downloaded again. On a full disk, cached lessons go first. */
+  /** Saves what cannot be downloaded again. On a full disk, cached lessons go first, and then all other content. */
   async function keep(key, value) {
-    try {
-      await write([[key, value]]);
-    } catch {
-      await remove(await keys(`${CONTENT_PREFIX}lesson`));
-      onFull();
-      await cache([[key, value]]);
+    for (const spare of [`${CONTENT_PREFIX}lesson`, CONTENT_PREFIX]) {
+      try {
+        return await write([[key, value]]);
+      } catch {
+        await remove(await keys(spare));
+        onFull();
+      }
     }
+    await cache([[key, value]]);
   }
 
   return {

@@ -7,10 +7,11 @@ import { createVault } from './vault.js';
  * Opens one account's data on this phone. Everything of the device comes in as an argument, so that the simulation runs
  * this same code: `storage`, the API's `call`, `deviceNow()`, `offsetAt(instant)`, `newId()` and `random()`.
  * `profile` is the one given at sign-in, which stands until the first snapshot arrives.
+ * Where browser tabs share the storage, `tabLock(work)` runs `work` while no other tab runs any, and gives its result.
  */
-export async function openLearner({ profile, storage, onChange, ...device }) {
+export async function openLearner({ profile, storage, onChange, tabLock, ...device }) {
   const vault = createVault(storage, profile);
-  const journal = createJournal({ vault, deviceNow: device.deviceNow, onChange });
+  const journal = createJournal({ vault, deviceNow: device.deviceNow, onChange, tabLock });
   const reload = () => journal.inTurn(journal.load);
   await reload();
   return {

@@ -1,11 +1,12 @@
 import { entriesOfQuiz } from '../../../rules/entries.js';
+import { PATIENT } from '../client.js';
 import { createViewer } from './view.js';
 
 /**
  * Keeps one account's saved data and its copy in memory alike. Nothing shows before it is written.
  * `onChange(view, isOwnWrite)` hears of every change. Call the writing methods only inside `inTurn`.
  */
-export function createJournal({ vault, deviceNow, onChange }) {
+export function createJournal({ vault, deviceNow, onChange, tabLock }) {
   const viewOf = createViewer();
   let saved = null;
   let view = null;
@@ -18,17 +19,29 @@ export function createJournal({ vault, deviceNow, onChange }) {
     onChange(view, isOwnWrite);
   }
 
+  /** Takes in what is stored, at launch and after another browser tab has written. */
+  async function load() {
+    const stored = await vault.read(saved);
+    const ofQuiz = stored.quiz?.ending ? entriesOfQuiz(stored.quiz).map(({ item }) => item.id) : [];
+    publish({ ...stored, entries: stored.entries.filter(({ item }) => !ofQuiz.includes(item.id)) }, false);
+  }
+
+  // A tab may not have heard yet of another's writes, and would write over them.
+  const withLatest = (work) => (tabLock ? tabLock(() => (work === load ? load() : load().then(work))) : work());
+
   /** Runs `work` after all earlier work. Once the journal is closed it never runs, so nothing outlives a sign-out. */
   function inTurn(work) {
-    const result = turn.then(() => (isClosed ? undefined : work()));
+    const result = turn.then(() => (isClosed ? undefined : withLatest(work)));
     turn = result.catch(() => {});
     return result;
   }
 
-  // The latest time known to have passed: the server's last, or that of a fact stamped since.
+  // The latest time known to have passed: the server's last, or that of a fact stamped since. An older stamp counts
+  // too unless it is far ahead, since it may have been made while the server's time was on its way here.
   function latestTime() {
     const { serverTime } = saved.snapshot;
-    const stamps = [...saved.entries, saved.quiz].filter((each) => each?.stamp.since === serverTime);
+    const counts = ({ at, since }) => since === serverTime || at <= serverTime + PATIENT.timeout;
+    const stamps = [...saved.entries, saved.quiz].filter((each) => each && counts(each.stamp));
     return stamps.reduce((latest, { stamp }) => Math.max(latest, stamp.at), serverTime);
   }
 
@@ -60,13 +73,7 @@ export function createJournal({ vault, deviceNow, onChange }) {
     inTurn,
     publish,
     fileEndedQuiz,
-
-    /** Takes in what is stored, at launch and after another browser tab has written. */
-    async load() {
-      const stored = await vault.read(saved);
-      const ofQuiz = stored.quiz?.ending ? entriesOfQuiz(stored.quiz).map(({ item }) => item.id) : [];
-      publish({ ...stored, entries: stored.entries.filter(({ item }) => !ofQuiz.includes(item.id)) }, false);
-    },
+    load,
 
     async saveQuiz(quiz) {
       await vault.saveQuiz(quiz);

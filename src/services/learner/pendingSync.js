@@ -70,9 +70,12 @@ export function createDrain({ journal, vault, call, deviceNow, onRejected }) {
     let items = nextBatch();
     do {
       const batch = items;
-      const reply = await exchange(call, batch, journal.saved().snapshot.cursor);
+      const { snapshot } = journal.saved();
+      const reply = await exchange(call, batch, snapshot.cursor);
       const receivedAt = deviceNow();
-      if (!(await journal.inTurn(() => commit(batch, reply, receivedAt)))) return;
+      // If another tab has taken in a reply meanwhile, this one may be the older, and whatever is left is sent again.
+      const takeIn = () => journal.saved().snapshot !== snapshot || commit(batch, reply, receivedAt);
+      if (!(await journal.inTurn(takeIn))) return;
       items = nextBatch();
     } while (items.length);
   };

@@ -33,11 +33,13 @@ export function createViewer() {
       const added = queue.slice(last.queue.length);
       last = { snapshot, queue, base: withQueue({ snapshot, records: last.base.records }, queue, added) };
     }
+    const { base } = last;
+    const ofQuiz = quiz?.mode === 'lesson' || quiz?.ending ? entriesOfQuiz(quiz) : [];
+    const ended = quiz?.ending ? ofQuiz : [];
     return {
-      ...last.base,
-      ...(quiz?.mode === 'lesson' && applyFacts(last.base, factsOf(entriesOfQuiz(quiz)))),
+      ...(ofQuiz.length ? withQueue({ snapshot: base, records: base.records }, ofQuiz, ended) : base),
       quiz,
-      waiting: queue.length,
+      waiting: queue.length + ended.length,
       setAside: entries.length - queue.length,
       hasSynced: snapshot.serverTime > 0,
     };
