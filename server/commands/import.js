@@ -6,9 +6,10 @@ import { publishReady } from '../editor/publishing.js';
 import { OperatorError } from '../errors.js';
 import { CHOICES } from '../import/choices.js';
 import { dryRunOf } from '../import/dry-run.js';
-import { planImport, previewOf, readImport } from '../import/importer.js';
+import { planImport, previewOf } from '../import/importer.js';
 import { MAX_UNPACKED_MB, MB } from '../import/limits.js';
 import { applyPlan } from '../import/plan.js';
+import { readImport } from '../import/source.js';
 import { ensureSubject } from '../import/targets.js';
 
 const ADVICE = {

@@ -62,7 +62,7 @@ export async function planBank(db, entries, subject, { title = subject.title, di
     };
     plan.added.lessons.push(lesson);
     plan.added.questions.push(
-      ...questions.map((question, at) => ({ ...draftAt(at), ...question, lessonId: lesson.id })),
+      ...questions.map((question, at) => Object.assign(draftAt(at), question, { lessonId: lesson.id })),
     );
   });
   return plan;

@@ -38,9 +38,9 @@ const sheetsLeftOut = (sheets, used) =>
   });
 
 /**
- * Reads a bank of single-choice questions, with the editor's `choices`: any of `sheet`, `headerRow` (0 for none),
- * `columns` and `keys`. Returns `{ entries: [{ row, question }], problems, layout }`. When the file cannot be read
- * without a further choice there are no entries, and `layout.needs` is 'columns' or 'keys'.
+ * Reads a bank of single-choice questions, with the editor's `choices` (see choices.js).
+ * Returns `{ entries: [{ row, question }], problems, layout }`. When the file cannot be read without a further choice
+ * there are no entries, and `layout.needs` is 'columns' or 'keys'.
  */
 export function readBank({ sheets, isDelimited }, choices = {}) {
   const sheet = chooseSheet(sheets, choices.sheet);
@@ -48,7 +48,12 @@ export function readBank({ sheets, isDelimited }, choices = {}) {
   const rows = sheet.rows.filter(({ row }) => row > header.row);
   refuseOverRowLimit(rows.length);
 
-  const { columns, problem } = settleColumns(header.cells, choices.columns ?? {});
+  const { columns, problem } = settleColumns(header.cells, {
+    prompt: choices.questionColumn,
+    options: choices.optionColumns?.split(','),
+    answer: choices.answerColumn,
+    explanation: choices.explanationColumn,
+  });
   const layout = {
     sheets: sheets.map(({ name }) => name),
     sheet: sheet.name,

@@ -10,7 +10,7 @@ const COLUMN = letters(/^[A-Z]{1,2}$/, 'Must be a column letter, such as B');
 export const CHOICES = z
   .object({
     sheet: z.string(),
-    headerRow: z.coerce.number().int().min(0),
+    headerRow: z.coerce.number().int().min(0).describe('0 when there is no header'),
     questionColumn: COLUMN,
     optionColumns: letters(/^[A-Z]{1,2}(,[A-Z]{1,2})*$/, 'Must be column letters, such as C,D,E,F'),
     answerColumn: COLUMN,
@@ -23,16 +23,3 @@ export const CHOICES = z
     difficulty: z.enum(DIFFICULTIES),
   })
   .partial();
-
-/** The choices as `readBank` takes them. */
-export const readingChoices = (choices) => ({
-  sheet: choices.sheet,
-  headerRow: choices.headerRow,
-  keys: choices.keys,
-  columns: {
-    prompt: choices.questionColumn,
-    options: choices.optionColumns?.split(','),
-    answer: choices.answerColumn,
-    explanation: choices.explanationColumn,
-  },
-});

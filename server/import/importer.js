@@ -1,22 +1,13 @@
-// The one importer behind the Editor and the `import` command: read a file, plan it, show the plan, store it.
+// The one importer behind the Editor and the `import` command: it plans what `readImport` read, and shows the plan.
 import { fieldsOf } from '../editor/kinds.js';
 import { readItem } from '../editor/queries.js';
 import { planBank } from './bank-plan.js';
-import { readBank } from './bank.js';
-import { readingChoices } from './choices.js';
 import { planCourse } from './course-plan.js';
 import { approvalOf, countAdded } from './plan.js';
 import { FileRefusal } from './problems.js';
-import { readSource } from './source.js';
 
 const SAMPLE_SIZE = 3;
 const NAME_LENGTH = 120;
-
-/** `{ course }` for a course file, and `{ entries, problems, layout }` for a spreadsheet. It needs no database. */
-export async function readImport(bytes, choices) {
-  const source = await readSource(bytes);
-  return source.course ? source : readBank(source, readingChoices(choices));
-}
 
 export async function planImport(db, file, { subjectId, ...choices }) {
   if (file.course) return planCourse(db, file.course);

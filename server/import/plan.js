@@ -35,7 +35,7 @@ export async function applyPlan(trx, { trackId, added, updated }, onProgress) {
   };
 
   for (const kind of Object.keys(KINDS)) {
-    const rowOf = (item) => ({ ...rowOfItem(kind, item), wasPublished: Number(item.status !== 'draft') });
+    const rowOf = (item) => ({ wasPublished: Number(item.status !== 'draft'), ...rowOfItem(kind, item) });
     for (const items of batchesOf(added[kind])) {
       await trx.insertInto(kind).values(items.map(rowOf)).execute();
       await advance(items);

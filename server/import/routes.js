@@ -6,14 +6,15 @@ import { forEditors } from '../editor/routes.js';
 import { ApiError } from '../errors.js';
 import { CHOICES } from './choices.js';
 import { exportCourse } from './course-file.js';
-import { planImport, previewOf, readImport } from './importer.js';
+import { planImport, previewOf } from './importer.js';
 import { MAX_FILE_MB, MB } from './limits.js';
 import { applyPlan, approvalOf, countAdded } from './plan.js';
+import { readImportInThread } from './reader-thread.js';
 import { addStarterCourses } from './starter-courses.js';
 
 const querystring = CHOICES.extend({ subjectId: ID, approval: z.string() }).partial();
 
-const readUpload = ({ body, query }) => readImport(body ?? Buffer.alloc(0), query);
+const readUpload = ({ body, query }) => readImportInThread(body ?? Buffer.alloc(0), query);
 
 async function storeImport(trx, file, query, onProgress) {
   const plan = await planImport(trx, file, query);

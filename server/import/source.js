@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
+import { readBank } from './bank.js';
 import { parseCourse } from './course-file.js';
 import { readCsv } from './csv.js';
 import { MAX_FILE_MB, MAX_UNPACKED_MB, MB } from './limits.js';
@@ -16,7 +17,7 @@ function refuseOverSize(bytes, max) {
 }
 
 /** Reads a file by what it holds, whatever its name: `{ course }`, or `{ sheets, isDelimited }` with no empty sheet. */
-export async function readSource(bytes) {
+async function readSource(bytes) {
   const head = legacyHookDecode(bytes.subarray(0, HEAD_LENGTH));
   const isCourse = /^\s*(\{|\[\s*\{)/.test(head);
   // A track's export can outgrow the spreadsheets that it was made from.
@@ -29,4 +30,10 @@ export async function readSource(bytes) {
   const sheets = allSheets.filter(({ rows }) => rows.length);
   if (!sheets.length) throw new FileRefusal('empty_file');
   return { sheets, isDelimited };
+}
+
+/** `{ course }` for a course file, and `{ entries, problems, layout }` for a spreadsheet. It needs no database. */
+export async function readImport(bytes, choices) {
+  const source = await readSource(bytes);
+  return source.course ? source : readBank(source, choices);
 }

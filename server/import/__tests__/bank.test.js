@@ -84,13 +84,13 @@ describe('columns', () => {
     const { questions, messages, layout } = await read(file);
     assert.deepEqual([questions, layout.needs], [[], 'columns']);
     assert.match(messages[0], /Columns A, D could each be the question/);
-    assert.deepEqual((await read(file, { columns: { prompt: 'D', options: ['E', 'F'] } })).keys, ['ঢাকা']);
+    assert.deepEqual((await read(file, { questionColumn: 'D', optionColumns: 'E,F' })).keys, ['ঢাকা']);
   });
 
   test('a file with no header can be read by chosen columns', async () => {
     assert.deepEqual((await read(ROWS)).problems, [[1, 'no_header']]);
-    const columns = { prompt: 'A', options: ['B', 'C', 'D', 'E'], answer: 'F' };
-    assert.equal((await read(ROWS, { headerRow: 0, columns })).questions.length, 3);
+    const columns = { questionColumn: 'A', optionColumns: 'B,C,D,E', answerColumn: 'F' };
+    assert.equal((await read(ROWS, { headerRow: 0, ...columns })).questions.length, 3);
   });
 
   test('an option column that is not recognised is not skipped', async () => {

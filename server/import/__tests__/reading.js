@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
-import { readBank } from '../bank.js';
-import { readSource } from '../source.js';
+import { readImport } from '../source.js';
 
 export const HEADER = ['Question', 'A', 'B', 'C', 'D', 'Answer', 'Explanation'];
 
@@ -24,7 +23,7 @@ export const csvOf = (rows, options) => Papa.unparse(rows, { newline: '\n', ...o
 /** Reads a file, given as bytes, text or rows, to `{ questions, keys, problems: [[row, code]], messages, layout }`. */
 export async function read(file, choices) {
   const bytes = Buffer.from(Array.isArray(file) ? csvOf(file) : file);
-  const { entries, problems, layout } = readBank(await readSource(bytes), choices);
+  const { entries, problems, layout } = await readImport(bytes, choices);
   const questions = entries.map(({ question }) => question);
   return {
     questions,

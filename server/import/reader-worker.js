@@ -1,0 +1,15 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { FileRefusal } from './problems.js';
+import { readImport } from './source.js';
+
+const { bytes, choices } = workerData;
+
+try {
+  parentPort.postMessage({
+    file: await readImport(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), choices),
+  });
+} catch (error) {
+  if (!(error instanceof FileRefusal)) throw error;
+  parentPort.postMessage({ problem: error.details.problems[0] });
+}
