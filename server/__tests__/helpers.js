@@ -44,6 +44,13 @@ export const runCli = (args, env) =>
     );
   });
 
+/** Stores a signed-in account at the instant `now`, and gives `{ id, email, token }`. */
+export const seedAccount = (database, now, { email = `${randomUUID()}@example.com`, createdAt = now } = {}) =>
+  database.write(async (trx) => {
+    const { id } = await createUser(trx, { email, passwordHash: '' }, createdAt);
+    return { id, email, token: await startSession(trx, id, now) };
+  });
+
 /** `{ get, post, patch, put, delete }`, each `(url, body, headers)` giving `{ status, body, headers }`. */
 function clientOf(app, token) {
   const call = (method) => async (url, payload, headers) => {
@@ -66,12 +73,10 @@ export async function startServer({ now = Date.parse('2027-03-10T09:00:00Z'), en
   const database = await openDatabase(allSettings);
   const app = await buildApp({ database, settings: allSettings, clock: () => time.now, logStream });
 
-  const newLearner = (email = `${randomUUID()}@example.com`) =>
-    database.write(async (trx) => {
-      const { id } = await createUser(trx, { email, passwordHash: '' }, time.now);
-      const token = await startSession(trx, id, time.now);
-      return { id, email, token, ...clientOf(app, token) };
-    });
+  async function newLearner(email) {
+    const account = await seedAccount(database, time.now, { email });
+    return { ...account, ...clientOf(app, account.token) };
+  }
 
   async function newEditor() {
     const editor = await newLearner();

@@ -68,11 +68,14 @@ export class Ledger {
   }
 
   async #pay(attempt) {
-    const from = isLateDate(this.#wallet, attempt.date) ? '' : attempt.date;
-    if (this.#daysKnownFrom === null || from < this.#daysKnownFrom) {
-      for (const { date, ...day } of await readDays(this.#trx, this.#userId, from)) this.#days[date] ??= day;
-      this.#daysKnownFrom = from;
-    }
+    await this.#loadDays(attempt.date);
+    if (!this.#days[attempt.date] && isLateDate(this.#wallet, attempt.date)) await this.#loadDays('');
     return payAttempt({ wallet: this.#wallet, days: this.#days }, attempt);
+  }
+
+  async #loadDays(from) {
+    if (this.#daysKnownFrom !== null && this.#daysKnownFrom <= from) return;
+    for (const { date, ...day } of await readDays(this.#trx, this.#userId, from)) this.#days[date] ??= day;
+    this.#daysKnownFrom = from;
   }
 }
