@@ -68,6 +68,7 @@ export function createJournal({ vault, deviceNow, onChange, tabLock }) {
   return {
     saved: () => saved,
     view: () => view,
+    isClosed: () => isClosed,
     now,
     stamp,
     inTurn,
