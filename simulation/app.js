@@ -1,0 +1,52 @@
+import { createClient } from '../src/services/client.js';
+import { createContentCache } from '../src/services/contentCache.js';
+import { openLearner } from '../src/services/learner/index.js';
+import { createStorage } from '../src/services/storage.js';
+import { noNetwork } from './wire.js';
+
+export const lessonsOfOutline = ({ subjects }) => subjects.flatMap(({ pages }) => pages.flatMap((p) => p.lessons));
+
+/**
+ * One run of the app's real services on a `phone`: `{ disk, send, token, profile, trackId, now, offset, dice, hasTabs }`.
+ * It gives the learner's actions, its `life` on the disk, and the `notices` that the learner would see.
+ */
+export async function launchApp(phone, onView = () => {}) {
+  const life = { isDead: false, writesLeft: Infinity };
+  const notices = [];
+  const storage = createStorage(phone.disk.deviceFor(life), { onFull: () => notices.push('storage_full') });
+  const call = createClient({
+    baseUrl: '',
+    getToken: () => phone.token,
+    onUnauthorized: (code) => notices.push(code),
+    send: (...request) => (life.isDead ? noNetwork() : phone.send(...request)),
+  });
+  const cache = createContentCache({ storage, call });
+  const app = { life, notices, storage, cache, lastId: null };
+  const learner = await openLearner({
+    profile: phone.profile,
+    storage,
+    call,
+    deviceNow: () => phone.now(),
+    offsetAt: () => phone.offset,
+    newId: () => (app.lastId = phone.dice.newId()),
+    random: phone.dice.random,
+    tabLock: phone.hasTabs ? phone.disk.lock : undefined,
+    onChange: (view) => life.isDead || onView(view),
+    onRejected: ({ table }, code) => notices.push(`${table} ${code}`),
+  });
+
+  return Object.assign(app, learner, {
+    async refreshContent(onProgress = () => {}) {
+      const known = await cache.readOutlines([phone.trackId]);
+      const outlines = await cache.fetchOutlines([phone.trackId], known);
+      await cache.saveOutlines(outlines, known);
+      await cache.download(outlines, { onProgress, isWanted: () => true });
+    },
+    outlinedLessons: async () => (await cache.readOutlines([phone.trackId])).flatMap(lessonsOfOutline),
+    readLessons: async (lessons) =>
+      cache.readLessons(
+        lessons.map(({ id }) => id),
+        await cache.heldLessons(),
+      ),
+  });
+}

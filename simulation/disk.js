@@ -1,0 +1,46 @@
+const sizeOf = (key, text) => Buffer.byteLength(key + text);
+
+/** A phone's storage, which outlives the app. Writes that would take it past `capacity` bytes fail. */
+export function createDisk() {
+  const disk = { values: new Map(), capacity: Infinity };
+  let turn = Promise.resolve();
+
+  disk.used = () => [...disk.values].reduce((sum, [key, text]) => sum + sizeOf(key, text), 0);
+
+  /** What a browser's Web Lock does for its tabs. */
+  disk.lock = (work) => {
+    const result = turn.then(work);
+    turn = result.catch(() => {});
+    return result;
+  };
+
+  function set(key, text) {
+    const growth = sizeOf(key, text) - (disk.values.has(key) ? sizeOf(key, disk.values.get(key)) : 0);
+    if (growth > 0 && disk.capacity < Infinity && disk.used() + growth > disk.capacity) throw new Error('Disk full');
+    disk.values.set(key, text);
+  }
+
+  /** AsyncStorage for one run of the app, which dies when it has used up `life.writesLeft`, also within one call. */
+  disk.deviceFor = (life) => {
+    const alive = (work) => async (argument) => {
+      if (life.isDead) throw new Error('Killed');
+      return work(argument);
+    };
+    const writing = (write) =>
+      alive((list) => {
+        for (const each of list) {
+          life.isDead = life.writesLeft-- <= 0;
+          if (life.isDead) throw new Error('Killed');
+          write(each);
+        }
+      });
+    return {
+      getAllKeys: alive(() => [...disk.values.keys()].sort()),
+      multiGet: alive((keys) => keys.map((key) => [key, disk.values.get(key) ?? null])),
+      multiSet: writing(([key, text]) => set(key, text)),
+      multiRemove: writing((key) => disk.values.delete(key)),
+    };
+  };
+
+  return disk;
+}
