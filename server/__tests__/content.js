@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 import { QUESTION_DEFAULTS } from '../../rules/content.js';
@@ -76,3 +77,30 @@ export function attemptItem(lesson, at, { wrong = 0, ...overrides } = {}) {
 export const syncItem = (table, payload, at = 0) => ({ id: randomUUID(), table, payload, createdAt: toIso(at) });
 
 export const refillItem = (at) => syncItem('wallet', { action: 'refill', at: toIso(at) }, at);
+
+/** The upload of a practice in which a seeded lesson's first question was answered. */
+export function practiceItem({ id: lessonId, revision, questions }, at, given) {
+  const answers = [{ questionId: questions[0].id, lessonId, revision, given, answeredAt: toIso(at) }];
+  return syncItem('practice', { id: randomUUID(), utcOffsetMinutes: 0, answers }, at);
+}
+
+/** Uploads items as a test client, and gives the reply's body with each item's `code` or `status` in `outcomes`. */
+export async function sync(client, ...items) {
+  const { status, body } = await client.post('/sync', { items });
+  assert.equal(status, 200, JSON.stringify(body));
+  return { ...body, outcomes: body.results.map((result) => result.code ?? result.status) };
+}
+
+export const setWallet = (database, userId, values) =>
+  database.write((trx) => trx.updateTable('wallets').set(values).where('userId', '=', userId).execute());
+
+/** Changes one row of a seeded track, as an editor's write would. */
+export const editContent = (database, track, table, id, values) =>
+  database.writeAlone(async (trx) => {
+    await trx.updateTable(table).set(values).where('id', '=', id).execute();
+    await recordContentChange(
+      trx,
+      track.id,
+      track.lessons.map((lesson) => lesson.id),
+    );
+  });

@@ -62,6 +62,12 @@ function clientOf(app, token) {
   return Object.fromEntries(['get', 'post', 'patch', 'put', 'delete'].map((name) => [name, call(name.toUpperCase())]));
 }
 
+/** Fails a reply that is not as its route's schema, and so the OpenAPI description, says. */
+async function holdToSchema(request, reply, payload) {
+  if (reply.getHeader('content-encoding')) return;
+  request.routeOptions.schema?.response?.[reply.statusCode]?.parse(JSON.parse(payload));
+}
+
 /**
  * The real app on a fresh database, with a clock that stands at `time.now` until a test moves it.
  * `newLearner()` and `newEditor()` give a signed-in client with its `id`, `email` and `token`, and no usable password.
@@ -72,6 +78,7 @@ export async function startServer({ now = Date.parse('2027-03-10T09:00:00Z'), en
   const allSettings = { ...readSettings({ ...storage.env, ...env }), ...settings };
   const database = await openDatabase(allSettings);
   const app = await buildApp({ database, settings: allSettings, clock: () => time.now, logStream });
+  app.addHook('onSend', holdToSchema);
 
   async function newLearner(email) {
     const account = await seedAccount(database, time.now, { email });
@@ -92,4 +99,19 @@ export async function startServer({ now = Date.parse('2027-03-10T09:00:00Z'), en
 
   const clientFor = (token) => clientOf(app, token);
   return { app, database, time, env: storage.env, guest: clientFor(), clientFor, newLearner, newEditor, close };
+}
+
+/** `startServer` for the length of the test `t`. */
+export async function serverFor(t, options) {
+  const server = await startServer(options);
+  t.after(server.close);
+  return server;
+}
+
+/** Every row of every table, by table name. The tables are found from the database's own schema. */
+export async function allRows({ db }) {
+  const rows = {};
+  for (const { name } of await db.introspection.getTables())
+    rows[name] = await db.selectFrom(name).selectAll().execute();
+  return rows;
 }

@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { allRows, createStorage, runCli, serverFor } from '../../__tests__/helpers.js';
+
+const addThrottle = (trx, action) =>
+  trx.insertInto('throttles').values({ emailHash: '', action, count: 1, expiresAt: 0 }).execute();
+
+test('a write that fails is undone alone, among others made at the same moment', async (t) => {
+  const { database } = await serverFor(t);
+  const outcomes = await Promise.allSettled([
+    database.write((trx) => addThrottle(trx, 'first')),
+    database.write(async (trx) => {
+      await addThrottle(trx, 'undone');
+      await addThrottle(trx, 'undone');
+    }),
+    database.write((trx) => addThrottle(trx, 'last')),
+  ]);
+  assert.deepEqual(
+    outcomes.map(({ status }) => status),
+    ['fulfilled', 'rejected', 'fulfilled'],
+  );
+  assert.deepEqual((await allRows(database)).throttles.map(({ action }) => action).sort(), ['first', 'last']);
+});
+
+test('a write is not seen before its commit', async (t) => {
+  const { database } = await serverFor(t);
+  await database.write(async (trx) => {
+    await addThrottle(trx, 'pending');
+    assert.deepEqual(await database.db.selectFrom('throttles').selectAll().execute(), []);
+  });
+});
+
+test('SQLite flushes each commit, and acknowledges nothing that a full disk has undone', async (t) => {
+  const { database } = await serverFor(t, { env: { DATABASE_URL: '' } });
+  const pragma = async (text) => (await database.write((trx) => sql.raw(`pragma ${text}`).execute(trx))).rows;
+  assert.deepEqual(await pragma('synchronous'), [{ synchronous: 2 }]);
+
+  await pragma('max_page_count = 1');
+  const actions = ['before', 'x'.repeat(100_000), 'after'];
+  const outcomes = await Promise.allSettled(actions.map((action) => database.write((trx) => addThrottle(trx, action))));
+  assert.equal(outcomes[1].status, 'rejected');
+  await pragma('max_page_count = 100000');
+  await database.write((trx) => addThrottle(trx, 'later'));
+  const acknowledged = actions.filter((action, index) => outcomes[index].status === 'fulfilled');
+  assert.deepEqual(
+    (await allRows(database)).throttles.map(({ action }) => action),
+    [...acknowledged, 'later'],
+  );
+});
+
+test('several processes can migrate an empty database at once', async (t) => {
+  const { env, remove } = await createStorage();
+  t.after(remove);
+  const runs = await Promise.all([1, 2, 3, 4].map(() => runCli(['grant-editor', 'nobody@example.com'], env)));
+  for (const { stderr } of runs) assert.match(stderr, /^No account has the address/);
+});
