@@ -29,8 +29,12 @@ export function checkShownXp(world, phone, shown, ownCount) {
 /** Once all is uploaded, the server holds what the learner did, each thing once. Gives its snapshot. */
 export async function checkServer(world) {
   const { deeds, arrivals, account, time } = world;
-  const arrived = new Set(arrivals.flatMap(({ ids }) => ids));
-  for (const [id, deed] of deeds) assert.equal(arrived.has(id), deed.answers?.length !== 0, `${deed.kind} was lost`);
+  const arrived = arrivals.flatMap(({ ids }) => ids);
+  for (const [id, { kind, answers, follows = [] }] of deeds) {
+    assert.equal(arrived.includes(id), answers?.length !== 0, `A ${kind} was lost`);
+    const overtaken = follows.filter((lessonId) => arrived.indexOf(lessonId) > arrived.indexOf(id));
+    assert.deepEqual(overtaken, [], 'A refill arrived before the Hearts that it refills were lost');
+  }
 
   const { body: wallet } = await account.get('/wallet');
   const { body: progress } = await account.get('/progress');

@@ -14,6 +14,11 @@ async function upload(world, phone, app) {
   await app.drain().finally(() => (phone.isUploading = false));
 }
 
+function dieInUpload(world, phone, app) {
+  app.life.writesLeft = world.dice.below(10);
+  return upload(world, phone, app);
+}
+
 async function edit({ dice, editor, track, note }) {
   const { id, questions } = dice.pick(track.lessons);
   const [name, request] = dice.pick([
@@ -59,7 +64,8 @@ export const EVENTS = {
   wait: [10, wait],
   edit: [4, edit],
   deliverLate: [3, deliverLate],
-  dieSoon: [9, ({ dice }, phone, app) => (app.life.writesLeft = dice.below(8))],
+  dieInUpload: [6, dieInUpload],
+  dieSoon: [6, ({ dice }, phone, app) => (app.life.writesLeft = dice.below(8))],
   dieNow: [2, (world, phone, app) => (app.life.isDead = true)],
   switchNetwork: [4, ({ dice }, phone) => (phone.isOffline = dice.chance(0.5))],
   switchProxy: [2, ({ dice }, phone) => (phone.batchLimit = dice.pick([1, 2, Infinity]))],

@@ -93,8 +93,11 @@ function addPhone(world, profile) {
 }
 
 async function everyApp(world, action) {
-  for (const phone of world.phones) for (const tab of phone.tabs) await action(await appIn(phone, tab), phone);
-  if (world.failure) throw world.failure;
+  try {
+    for (const phone of world.phones) for (const tab of phone.tabs) await action(await appIn(phone, tab));
+  } catch (error) {
+    throw world.failure ?? error;
+  }
 }
 
 /** Every phone signs in, and a few good days on the first earn enough Diamonds for refills. */

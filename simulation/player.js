@@ -40,7 +40,7 @@ export async function answerOne(world, phone, app, isRight = world.dice.chance(w
   const deed = world.deeds.get(quiz.id);
   const at = quiz.answers.at(-1).answeredAt;
   deed.answers.push({ questionId: question.id, isRight, at });
-  Object.assign(deed, { offset: phone.offset, goal: before.profile.dailyGoalXp });
+  Object.assign(deed, { phone, offset: phone.offset, goal: before.profile.dailyGoalXp });
   assert.equal(quiz.answers.length, deed.answers.length, 'A saved answer was lost');
   checkTime(world, at, askedAt);
   if (quiz.ending) world.note(quiz.ending);
@@ -70,7 +70,8 @@ export async function play(world, phone, app) {
 export async function refill(world, phone, app) {
   const askedAt = world.time.now;
   await app.refill();
-  world.deeds.set(app.lastId, { kind: 'refill', at: app.now() });
+  const isOwnLesson = (id) => world.deeds.get(id).kind === 'lesson' && world.deeds.get(id).phone === phone;
+  world.deeds.set(app.lastId, { kind: 'refill', at: app.now(), follows: [...world.deeds.keys()].filter(isOwnLesson) });
   checkTime(world, app.now(), askedAt);
   world.note(app.view().quiz?.refills.length ? 'midQuizRefill' : 'refill');
 }
