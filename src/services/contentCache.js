@@ -44,7 +44,7 @@ export function createContentCache({ storage, call }) {
     await storage.remove(keys.filter((key) => isUnwanted(...key.slice(LESSON_PREFIX.length).split(':'))));
   }
 
-  /** An app that died between saving a lesson and removing its predecessor holds both, and could play the old one. */
+  /** Drops every other version of those `lessons` that are held. A killed app can have left several behind. */
   async function removeSuperseded(lessons) {
     const keys = new Set(await storage.keys(LESSON_PREFIX));
     const held = lessons.filter(({ id, hash }) => keys.has(lessonKey(id, hash)));
@@ -103,8 +103,7 @@ export function createContentCache({ storage, call }) {
         const lessons = await fetchLessons(batch, PATIENT);
         if (!isWanted()) return held;
         await storage.cache(lessons.map((lesson) => [lessonKey(lesson.id, lesson.hash), lesson]));
-        const replaced = lessons.filter(({ id, hash }) => held.has(id) && held.get(id) !== hash);
-        await storage.remove(replaced.map(({ id }) => lessonKey(id, held.get(id))));
+        if (lessons.some(({ id }) => held.has(id))) await removeSuperseded(lessons);
         lessons.forEach(({ id, hash }) => held.set(id, hash));
         done += batch.length;
       }
