@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Our imports end in .js so that Node can run them too. Metro looks for an x.web.js twin only when there is no extension.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isOurs = name.startsWith('.') && !context.originModulePath.includes('node_modules');
+  return context.resolveRequest(context, isOurs ? name.replace(/\.js$/, '') : name, platform);
+};
+
+module.exports = config;
