@@ -1,4 +1,5 @@
 import { newWallet } from '../../../rules/wallet.js';
+import { accountPrefix } from './keys.js';
 
 // One account's data on the phone. Each write is of one key, and the app may die between any two:
 //   snapshot      the server's last word, with the ids of the entries that it settled. Writing it is the commit.
@@ -8,8 +9,6 @@ import { newWallet } from '../../../rules/wallet.js';
 //   quiz          the quiz under way
 
 const SHARDS = [...'0123456789abcdef'];
-
-export const accountPrefix = (accountId) => `account:${accountId}:`;
 
 const firstSnapshot = (profile) => ({
   wallet: newWallet(0),

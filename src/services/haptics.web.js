@@ -1,0 +1,3 @@
+export function feelVerdict(isCorrect) {
+  if (!isCorrect) navigator.vibrate?.(40);
+}

@@ -1,0 +1,92 @@
+import { useMemo } from 'react';
+
+import {
+  REVIEW_SITTING,
+  adaptivePicks,
+  adaptivePlan,
+  lessonPlan,
+  matchingLessons,
+  practicePlan,
+  randomPicks,
+} from '../../rules/plans.js';
+import { shuffled } from '../../rules/random.js';
+import { dueQuestions, missedQuestions, mostOverdueFirst } from '../../rules/records.js';
+import { nextLesson } from '../../rules/unlocking.js';
+import { failure } from '../services/client.js';
+import { readLessons, useCatalogue, useFollowedTracks } from './catalogue.js';
+import { useToday } from './clock.js';
+import { setPreferences, usePreferences } from './preferences.js';
+import { beginQuiz } from './quiz.js';
+import { useDisk } from './storage.js';
+import { now, useWallet } from './wallet.js';
+
+// The ways into a quiz. Each `begin…` resolves when the Quiz screen has something to show.
+
+export async function beginLesson(lessonId) {
+  const [lesson] = await readLessons([lessonId]);
+  if (!lesson) throw failure('not_found');
+  const isReplay = Boolean(useWallet.getState().records[lessonId]?.best);
+  await beginQuiz(lessonPlan(lesson, { isReplay, random: Math.random }));
+  const lastSubjects = { ...usePreferences.getState().lastSubjects, [lesson.trackId]: lesson.subjectId };
+  setPreferences({ lastTrackId: lesson.trackId, lastSubjects });
+}
+
+/** For the editor: `lesson` has its `questions`, and its track's `languageCode`. */
+export const beginPreview = (lesson) => beginQuiz(lessonPlan(lesson, { mode: 'preview' }));
+
+async function beginPicks(picks, toPlan, details) {
+  const plan = toPlan(picks, await readLessons([...new Set(picks.map(({ lessonId }) => lessonId))]));
+  if (!Object.keys(plan.reserve ?? plan.questions).length) throw failure('no_questions');
+  await beginQuiz({ ...plan, ...details });
+}
+
+/** `lessons` come from `usePlayable`. `choice` is `{ trackId, subjectIds, difficulties, isAdaptive, length, seconds }`. */
+export function beginPractice(lessons, choice) {
+  const matching = matchingLessons(lessons, choice);
+  const details = { purpose: 'practice', choice };
+  return choice.isAdaptive
+    ? beginPicks(adaptivePicks(matching, Math.random), adaptivePlan, details)
+    : beginPicks(randomPicks(matching, choice.length, Math.random), practicePlan, details);
+}
+
+export const beginReview = (due) =>
+  beginPicks(mostOverdueFirst(due).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'review' });
+
+export const beginMistakes = (missed) =>
+  beginPicks(shuffled(missed, Math.random).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'mistakes' });
+
+/** The lessons of `tracks` that practice can draw on: those on the device or, when it has no room for them, all. */
+export function usePlayable(tracks) {
+  const held = useCatalogue((state) => state.held);
+  const isFull = useDisk((state) => state.isFull);
+  return useMemo(
+    () => tracks.flatMap((track) => track.lessons).filter(({ id }) => isFull || held.has(id)),
+    [tracks, held, isFull],
+  );
+}
+
+/** `{ due, missed }`: the questions of the followed tracks that are due for review, and those last answered wrongly. */
+export function useBacklog() {
+  const lessons = usePlayable(useFollowedTracks());
+  const records = useWallet((state) => state.records);
+  const date = useToday();
+  return useMemo(
+    () => ({ date, due: dueQuestions(records, lessons, now()), missed: missedQuestions(records, lessons) }),
+    [records, lessons, date],
+  );
+}
+
+/** `[{ track, lesson }]`: each followed track with the lesson to take next or null, the track last played first. */
+export function useNextLessons() {
+  const tracks = useFollowedTracks();
+  const records = useWallet((state) => state.records);
+  const lastSubjects = usePreferences((state) => state.lastSubjects);
+  const lastTrackId = usePreferences((state) => state.lastTrackId);
+  return [...tracks]
+    .sort((a, b) => (b.id === lastTrackId) - (a.id === lastTrackId))
+    .map((track) => ({ track, lesson: nextLesson(records, track.subjects, lastSubjects[track.id]) }));
+}
+
+/** The one lesson to offer among `useNextLessons()`. With all passed it is a replay, which still keeps the streak. */
+export const lessonToContinue = (upcoming) =>
+  upcoming.find(({ lesson }) => lesson)?.lesson ?? upcoming.find(({ track }) => track.lessons.length)?.track.lessons[0];

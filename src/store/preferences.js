@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import { deviceLanguage, showLanguage } from '../utils/i18n.js';
+import { notifyError } from './notices.js';
+import { storage } from './storage.js';
+
+const KEY = 'preferences';
+
+/** What an account leaves behind at sign-out: each track's difficulty filter and subject, and the track last played. */
+export const NO_PLACES = { filters: {}, lastSubjects: {}, lastTrackId: null };
+
+/** Choices that belong to this device. `language` is null while the interface follows the device's own. */
+export const usePreferences = create(() => ({ language: null, furigana: true, romanisation: true, ...NO_PLACES }));
+
+function apply(changes) {
+  usePreferences.setState(changes);
+  showLanguage(usePreferences.getState().language ?? deviceLanguage());
+}
+
+export const loadPreferences = async () => apply((await storage.get(KEY)) ?? {});
+
+export function setPreferences(changes) {
+  apply(changes);
+  return storage.keep(KEY, usePreferences.getState()).catch(notifyError);
+}

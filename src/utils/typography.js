@@ -1,0 +1,40 @@
+import { Platform } from 'react-native';
+
+const IS_WEB = Platform.OS === 'web';
+
+// Inter has no Bangla, Arabic or Japanese. Their marks need a taller line, and Arabic a larger size to be read at all.
+const METRICS = {
+  latin: { scale: 1, leading: 1.4 },
+  other: { scale: 1, leading: 1.5 },
+  bangla: { scale: 1, leading: 1.65 },
+  cjk: { scale: 1.1, leading: 1.55 },
+  rtl: { scale: 1.3, leading: 1.75 },
+};
+
+/** A length that grows with the reader's text size. Phones scale text themselves; a browser scales only `rem`. */
+export const textLength = (points) => (IS_WEB ? `${points / 16}rem` : points);
+
+function faceOf(script, isBold, language) {
+  const inter = isBold ? 'Inter_700Bold' : 'Inter_400Regular';
+  const fontWeight = isBold ? '700' : '400';
+  if (IS_WEB) return { fontFamily: `${inter}, system-ui, sans-serif`, fontWeight };
+  if (script === 'latin') return { fontFamily: inter, fontWeight: '400' };
+  const system = language === 'ja' ? 'Hiragino Sans' : 'System';
+  return { fontFamily: Platform.OS === 'ios' ? system : 'sans-serif', fontWeight };
+}
+
+/** The style of text in `script` (see `scriptOf`) at a size from the type scale. */
+export function fontOf({ points, script = 'latin', isBold = false, language }) {
+  const size = Math.round(points * METRICS[script].scale);
+  return {
+    ...faceOf(script, isBold, language),
+    fontSize: textLength(size),
+    lineHeight: textLength(Math.round(size * METRICS[script].leading)),
+  };
+}
+
+/** The line height that holds the tallest of `scripts`, with room for furigana if there are any. */
+export function leadingOf(points, scripts, hasFurigana) {
+  const heights = scripts.map((script) => METRICS[script].scale * METRICS[script].leading);
+  return textLength(Math.round(points * Math.max(METRICS.latin.leading, ...heights, hasFurigana ? 2.3 : 0)));
+}
