@@ -1,0 +1,110 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lineOf, spokenForm } from '../../../rules/scripts.js';
+import { usePreferences } from '../../store/preferences.js';
+import { useSay } from '../../store/voices.js';
+import { TYPE, useColors } from '../../utils/theme.js';
+import { fontOf, leadingOf } from '../../utils/typography.js';
+import { Line, Ruby, Run } from './Run.js';
+
+function Part({ part, font, color, showsFurigana }) {
+  if (part.reading && showsFurigana) return <Ruby text={part.text} reading={part.reading} font={font} color={color} />;
+  if (!part.isSum) return part.text;
+  return (
+    <Run direction="ltr" isIsolated>
+      {part.text}
+    </Run>
+  );
+}
+
+/**
+ * One line of course text. `pieces` are `{ text, isBold?, style? }`, for a line whose look changes along the way; the
+ * other props are those of `ContentText`.
+ */
+export function ContentLine({ pieces, languageCode, size = 'body', targetSize, tone = 'text', bold, ...rest }) {
+  const { centered, canTapToHear, style, ...props } = rest;
+  const colors = useColors();
+  const showsFurigana = usePreferences((state) => state.furigana);
+  const showsRomanisation = usePreferences((state) => state.romanisation);
+  const say = useSay(canTapToHear ? languageCode : null);
+
+  const whole = lineOf(pieces.map(({ text }) => text).join(''), languageCode);
+  const { direction } = whole;
+  const runsOf = (piece) => (pieces.length === 1 ? whole : lineOf(piece.text, languageCode, direction)).runs;
+  const runs = pieces.flatMap((piece) => runsOf(piece).map((run) => ({ ...run, piece })));
+  const isAlone = runs.length === 1 && runs[0].isTarget;
+  const points = TYPE[(isAlone && targetSize) || size];
+  const color = colors[tone];
+  const hasFurigana = showsFurigana && runs.some((run) => run.parts.some((part) => part.reading));
+  const lineHeight = leadingOf(
+    points,
+    runs.map((run) => run.script),
+    hasFurigana,
+  );
+  const isMixed = direction === 'rtl' || runs.some((run) => run.direction === 'rtl');
+  const alignment = centered && styles.centered;
+  const aside = { ...fontOf({ points: TYPE.small }), color: tone === 'text' ? colors.muted : color };
+
+  const line = (
+    <Line
+      direction={direction}
+      {...props}
+      style={[fontOf({ points, isBold: bold }), { color, lineHeight }, alignment, style]}
+    >
+      {runs.map((run, index) => {
+        const { script, language, piece } = run;
+        const font = { ...fontOf({ points, script, language, isBold: bold || piece.isBold }), lineHeight };
+        const canHear = say && run.isTarget;
+        return (
+          <Fragment key={index}>
+            <Run
+              direction={run.direction}
+              language={language}
+              isIsolated={run.direction !== direction || (isMixed && run.isTarget)}
+              {...(canHear && { role: 'button', onPress: () => say(spokenForm(run)) })}
+              style={[font, canHear && styles.hearable, piece.style]}
+            >
+              {run.parts.map((part, place) => (
+                <Part key={place} part={part} font={font} color={color} showsFurigana={showsFurigana} />
+              ))}
+            </Run>
+            {showsRomanisation && run.romanisation && !isAlone && (
+              <Run direction="ltr" isIsolated={isMixed} style={[aside, { lineHeight }]}>
+                {` (${run.romanisation})`}
+              </Run>
+            )}
+          </Fragment>
+        );
+      })}
+    </Line>
+  );
+  if (!(isAlone && showsRomanisation && runs[0].romanisation)) return line;
+  return (
+    <View>
+      {line}
+      <Line direction="ltr" style={[aside, direction === 'rtl' && styles.right, alignment]}>
+        {runs[0].romanisation}
+      </Line>
+    </View>
+  );
+}
+
+/**
+ * Course text in any script: each run gets its direction, language, size and line height, and in a track with a
+ * `languageCode` its furigana and romanisation. A line wholly in the language being learnt takes `targetSize`.
+ * `canTapToHear` makes such words speak, where the device has a voice.
+ */
+export const ContentText = memo(function ContentText({ children, ...props }) {
+  const lines = children
+    .split('\n')
+    .map((text, index) => <ContentLine key={index} pieces={[{ text: text || ' ' }]} {...props} />);
+  return lines.length === 1 ? lines[0] : <View style={styles.lines}>{lines}</View>;
+});
+
+const styles = StyleSheet.create({
+  lines: { gap: 4 },
+  centered: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  hearable: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});

@@ -1,0 +1,25 @@
+import { Component } from 'react';
+
+import { t } from '../../utils/i18n.js';
+import { Button } from './Button.js';
+import { Screen } from './Screen.js';
+import { Empty } from './States.js';
+
+/** Stands in for a screen that failed to draw. Everything earned is already saved, so starting over is safe. */
+export class ErrorBoundary extends Component {
+  state = { hasFailed: false };
+
+  static getDerivedStateFromError() {
+    return { hasFailed: true };
+  }
+
+  render() {
+    if (!this.state.hasFailed) return this.props.children;
+    const restart = <Button onPress={() => this.setState({ hasFailed: false })}>{t('crash.restart')}</Button>;
+    return (
+      <Screen title={t('app.name')} footer={restart}>
+        <Empty icon="alert" title={t('crash.title')} body={t('crash.body')} />
+      </Screen>
+    );
+  }
+}

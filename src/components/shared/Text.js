@@ -1,0 +1,26 @@
+import { Text as NativeText, Platform } from 'react-native';
+
+import { scriptOf } from '../../../rules/scripts.js';
+import { useLanguage } from '../../utils/i18n.js';
+import { TYPE, useColors } from '../../utils/theme.js';
+import { fontOf } from '../../utils/typography.js';
+
+/** The props that make a screen reader treat text as a heading of `level`. */
+export const headingProps = (level) => ({ role: 'heading', ...(Platform.OS === 'web' && { 'aria-level': level }) });
+
+/** Interface text. `size` is from the type scale, `tone` names a theme colour, and `heading` is a level from 1. */
+export function Text({ size = 'body', tone = 'text', bold = false, centered, heading, style, children, ...props }) {
+  const colors = useColors();
+  const language = useLanguage();
+  const hasBangla = typeof children === 'string' ? scriptOf(children) === 'bangla' : language === 'bn';
+  const font = fontOf({ points: TYPE[size], script: hasBangla ? 'bangla' : 'latin', isBold: bold });
+  return (
+    <NativeText
+      {...(heading && headingProps(heading))}
+      {...props}
+      style={[font, { color: colors[tone] }, centered && { textAlign: 'center' }, style]}
+    >
+      {children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,24 @@
+import { failure } from '../../services/client.js';
+import { useT } from '../../utils/i18n.js';
+import { Screen } from './Screen.js';
+import { Failed, Loading } from './States.js';
+import { useLoaded } from './useAction.js';
+
+/** A screen whose code is fetched when it is first shown. Unlike `React.lazy`, it can try again after a failure. */
+export function onDemand(importModule, name) {
+  let Loaded = null;
+  const load = async () => {
+    const module = await importModule().catch((cause) => Promise.reject(failure('offline', { cause })));
+    Loaded = module[name];
+  };
+  return function OnDemand(props) {
+    const t = useT();
+    const { error, reload } = useLoaded(load);
+    if (Loaded) return <Loaded {...props} />;
+    return (
+      <Screen title={t('app.name')} onBack={props.navigation?.goBack}>
+        {error ? <Failed error={error} onRetry={reload} /> : <Loading onRetry={reload} />}
+      </Screen>
+    );
+  };
+}
