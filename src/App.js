@@ -1,0 +1,58 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary } from './components/shared/ErrorBoundary.js';
+import { onDemand } from './components/shared/onDemand.js';
+import { Failed } from './components/shared/States.js';
+import { useLoaded } from './components/shared/useAction.js';
+import { WelcomeScreen } from './screens/WelcomeScreen.js';
+import { setPageLanguage } from './services/page.js';
+import { loadPreferences } from './store/preferences.js';
+import { restoreSession, useSession } from './store/session.js';
+import { useLanguage } from './utils/i18n.js';
+import { ColorsContext, DARK, LIGHT } from './utils/theme.js';
+
+SplashScreen.preventAutoHideAsync();
+
+// Welcome needs neither the navigator nor the quiz, so in a browser they download after it is on screen.
+const LearnerApp = onDemand(() => import('./navigation/LearnerApp.js'), 'LearnerApp');
+
+const restore = () => Promise.all([loadPreferences(), restoreSession()]);
+
+function Root() {
+  const { value: isRestored, error, reload } = useLoaded(restore);
+  const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_700Bold });
+  const account = useSession((state) => state.account);
+  const language = useLanguage();
+  // A browser swaps the font in when it arrives; a phone needs it before any text is drawn.
+  const isReady = Boolean((isRestored || error) && (hasFonts || fontError || Platform.OS === 'web'));
+
+  useEffect(() => setPageLanguage(language), [language]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (error) return <Failed error={error} onRetry={reload} />;
+  return account ? <LearnerApp key={account.id} account={account} /> : <WelcomeScreen />;
+}
+
+export function App() {
+  return (
+    <SafeAreaProvider>
+      <ColorsContext value={useColorScheme() === 'dark' ? DARK : LIGHT}>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          <Root />
+        </ErrorBoundary>
+      </ColorsContext>
+    </SafeAreaProvider>
+  );
+}

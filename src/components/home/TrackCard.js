@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { percentComplete } from '../../../rules/unlocking.js';
+import { useCatalogue } from '../../store/catalogue.js';
+import { useWallet } from '../../store/wallet.js';
+import { useT } from '../../utils/i18n.js';
+import { GUTTER, useColors } from '../../utils/theme.js';
+import { Button } from '../shared/Button.js';
+import { Card } from '../shared/Card.js';
+import { Icon } from '../shared/Icon.js';
+import { Inline } from '../shared/Inline.js';
+import { ProgressBar } from '../shared/ProgressBar.js';
+import { Text } from '../shared/Text.js';
+import { Touchable } from '../shared/Touchable.js';
+import { NativeName } from '../track/NativeName.js';
+
+function Heading({ track }) {
+  return (
+    <Inline style={styles.grow}>
+      <Text size="large" bold style={styles.shrink}>
+        {track.title}
+      </Text>
+      <NativeName track={track} />
+    </Inline>
+  );
+}
+
+/** A followed track with no lessons to show: it has none, or they are not on this device yet. */
+export function BareTrackCard({ track }) {
+  const t = useT();
+  const isRefreshing = useCatalogue((state) => state.isRefreshing);
+  const missing = isRefreshing ? 'common.loading' : 'home.notDownloaded';
+  return (
+    <Card>
+      <Heading track={track} />
+      <Text tone="muted">{t(track.lessons ? 'home.emptyTrack' : missing)}</Text>
+    </Card>
+  );
+}
+
+/** `lesson` is the one to take next, or null when all are passed. */
+export function TrackCard({ track, lesson, onOpen, onContinue }) {
+  const t = useT();
+  const colors = useColors();
+  const percent = useWallet(({ records }) => percentComplete(records, track.lessons));
+  const complete = t('home.complete', { count: percent });
+  return (
+    <Card isFlush>
+      <Touchable onPress={onOpen} style={styles.top}>
+        <View style={styles.row}>
+          <Heading track={track} />
+          <Icon name="forward" size={20} tone="muted" />
+        </View>
+        <View style={styles.row}>
+          <View aria-hidden style={styles.grow}>
+            <ProgressBar label={complete} value={percent} max={100} />
+          </View>
+          <Text size="small" tone="muted">
+            {complete}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={[styles.row, styles.bottom, { borderColor: colors.line }]}>
+        <Text size="small" style={styles.grow}>
+          {lesson ? t('home.next', { title: lesson.title }) : t('home.allPassed')}
+        </Text>
+        {lesson && (
+          <Button
+            mode="text"
+            icon="play"
+            aria-label={t('home.continueTrack', { title: track.title })}
+            onPress={onContinue}
+          >
+            {t('home.continue')}
+          </Button>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { padding: GUTTER, paddingVertical: 12, gap: 8 },
+  bottom: { minHeight: 48, paddingLeft: GUTTER, paddingRight: 8, paddingVertical: 2, borderTopWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,87 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+
+import { useHearts, useNextHeart } from '../../store/clock.js';
+import { countdownText, digits, useT } from '../../utils/i18n.js';
+import { useColors } from '../../utils/theme.js';
+import { Icon } from '../shared/Icon.js';
+import { Text } from '../shared/Text.js';
+import { Touchable } from '../shared/Touchable.js';
+
+/** Half of a lost Heart, which falls away to its `side` (−1 or 1) as `fall` goes from 0 to 1. */
+function Half({ name, side, fall }) {
+  const motion = useAnimatedStyle(() => ({
+    opacity: 1 - fall.value * fall.value,
+    transform: [
+      { translateX: side * 14 * fall.value },
+      { translateY: 26 * fall.value },
+      { rotate: `${side * 40 * fall.value}deg` },
+    ],
+  }));
+  return (
+    <Animated.View style={[styles.half, motion]}>
+      <Icon name={name} tone="heart" />
+    </Animated.View>
+  );
+}
+
+function Countdown() {
+  const wait = useNextHeart();
+  if (wait === null) return null;
+  return (
+    <Text size="small" tone="muted" style={styles.countdown}>
+      {countdownText(wait)}
+    </Text>
+  );
+}
+
+/** The Hearts in the quiz's header. One breaks when it is lost, and the icon swells when one returns. */
+export function HeartsCounter({ onPress }) {
+  const t = useT();
+  const colors = useColors();
+  const hearts = useHearts();
+  const before = useRef(hearts);
+  const fall = useSharedValue(1);
+  const swell = useSharedValue(1);
+  const swelling = useAnimatedStyle(() => ({ transform: [{ scale: swell.value }] }));
+
+  useEffect(() => {
+    if (hearts < before.current)
+      fall.value = withSequence(withTiming(0, { duration: 0 }), withTiming(1, { duration: 800 }));
+    if (hearts > before.current) swell.value = withSequence(withTiming(1.5), withTiming(1));
+    before.current = hearts;
+  }, [hearts, fall, swell]);
+
+  return (
+    <Touchable
+      aria-label={t('wallet.stat', { name: t('wallet.hearts'), count: hearts })}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor: colors.card }]}>
+        <Animated.View style={swelling}>
+          <Icon name="heart" tone={hearts ? 'heart' : 'outline'} />
+          <Half name="heartLeft" side={-1} fall={fall} />
+          <Half name="heartRight" side={1} fall={fall} />
+        </Animated.View>
+        <Text bold>{digits(hearts)}</Text>
+        <Countdown />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 99,
+  },
+  half: { position: 'absolute' },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { plainText } from '../../../rules/markup.js';
+import { useT } from '../../utils/i18n.js';
+import { RADIUS, useColors } from '../../utils/theme.js';
+import { ContentText } from '../shared/ContentText.js';
+import { Icon } from '../shared/Icon.js';
+import { Touchable } from '../shared/Touchable.js';
+import { MARK_ICONS } from './AnswerCard.js';
+
+/** One side of a pair. `link` is `{ row, partner, mark }` once it is paired; `row` chooses the pair's colour. */
+export function MatchTile({ text, languageCode, link, isSelected, disabled, onPress }) {
+  const t = useT();
+  const colors = useColors();
+  const mark = link?.mark;
+  const pairing = link && t('entry.pairedWith', { text: plainText(text), other: plainText(link.partner) });
+  const unmarked = link ? colors.pastels[link.row] : colors[isSelected ? 'primaryTint' : 'card'];
+  const paint = {
+    backgroundColor: mark ? colors[`${mark}Tint`] : unmarked,
+    borderColor: colors[mark ?? (isSelected ? 'primary' : link ? 'muted' : 'line')],
+  };
+  return (
+    <Touchable
+      aria-label={link ? [pairing, mark && t(`quiz.${mark}`)].filter(Boolean).join(': ') : undefined}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.tile, paint]}
+    >
+      <ContentText bold centered languageCode={languageCode} targetSize={text.length < 16 ? 'large' : 'body'}>
+        {text}
+      </ContentText>
+      {mark && (
+        <View style={[styles.mark, { backgroundColor: colors[mark] }]}>
+          <Icon name={MARK_ICONS[mark]} size={14} tone="onPrimary" />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, minHeight: 56, justifyContent: 'center', padding: 6, borderWidth: 2, borderRadius: RADIUS },
+  mark: { position: 'absolute', top: -6, left: -6, padding: 2, borderRadius: 9 },
+});

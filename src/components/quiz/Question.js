@@ -1,0 +1,64 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { seededRandom } from '../../../rules/random.js';
+import { setDraft, useQuiz } from '../../store/quiz.js';
+import { useT } from '../../utils/i18n.js';
+import { GUTTER } from '../../utils/theme.js';
+import { DifficultyBadge } from '../shared/DifficultyBadge.js';
+import { IconLine, Inline } from '../shared/Inline.js';
+import { Text } from '../shared/Text.js';
+import { ChoiceEntry } from './ChoiceEntry.js';
+import { MatchEntry } from './MatchEntry.js';
+import { Prompt } from './Prompt.js';
+import { TypedEntry } from './TypedEntry.js';
+
+const ENTRIES = { single: ChoiceEntry, truefalse: ChoiceEntry, typed: TypedEntry, match: MatchEntry };
+
+const Labels = memo(function Labels({ type, difficulty, isReview }) {
+  const t = useT();
+  return (
+    <Inline spread>
+      {isReview ? (
+        <IconLine icon="repeat" tone="primary" bold>
+          {t('quiz.reviewItem')}
+        </IconLine>
+      ) : (
+        <Text size="small" tone="muted">
+          {t(`quiz.types.${type}`)}
+        </Text>
+      )}
+      <DifficultyBadge difficulty={difficulty} />
+    </Inline>
+  );
+});
+
+function Entry({ question, verdict, ...props }) {
+  const draft = useQuiz((state) => state.draft);
+  const Kind = ENTRIES[question.type];
+  return (
+    <Kind
+      question={question}
+      verdict={verdict}
+      given={verdict ? verdict.given : draft}
+      onChange={setDraft}
+      {...props}
+    />
+  );
+}
+
+/** One item of a quiz. Its layout follows from the quiz's seed, so it is the same after a restart. */
+export function Question({ quiz, item: { question, isReview }, lesson, verdict, onSubmit }) {
+  const [random] = useState(() => seededRandom(quiz.seed + quiz.position));
+  const { languageCode, nativeName, difficulty } = lesson;
+  const neighbours = quiz.questions.filter(({ lessonId }) => quiz.lessons[lessonId].languageCode === languageCode);
+  return (
+    <View style={styles.question}>
+      <Labels type={question.type} difficulty={difficulty} isReview={isReview} />
+      <Prompt question={question} languageCode={languageCode} isChecked={Boolean(verdict)} />
+      <Entry {...{ question, verdict, languageCode, nativeName, neighbours, random, onSubmit }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ question: { gap: GUTTER } });

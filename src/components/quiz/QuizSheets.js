@@ -1,0 +1,39 @@
+import { useT } from '../../utils/i18n.js';
+import { Notes } from '../shared/Notes.js';
+import { ConfirmSheet, Sheet } from '../shared/Sheet.js';
+import { HeartsSheet } from './HeartsPanel.js';
+import { OutOfHeartsSheet } from './OutOfHeartsSheet.js';
+import { ReportSheet } from './ReportSheet.js';
+
+/** The sheet called `name`, over a quiz. */
+export function QuizSheets({ name, quiz, question, lesson, onClose, onLeave, onPractise }) {
+  const t = useT();
+  const isLesson = quiz.mode === 'lesson';
+  switch (name) {
+    case 'notes':
+      return (
+        <Sheet title={lesson.title} onClose={onClose}>
+          <Notes source={lesson.notes} languageCode={lesson.languageCode} />
+        </Sheet>
+      );
+    case 'report':
+      return <ReportSheet questionId={question.id} onClose={onClose} />;
+    case 'hearts':
+      return <HeartsSheet onClose={onClose} />;
+    case 'outOfHearts':
+      return <OutOfHeartsSheet quiz={quiz} lessonId={lesson.id} onPractise={onPractise} onLeave={onLeave} />;
+    case 'quit':
+      return (
+        <ConfirmSheet
+          title={t(isLesson ? 'quiz.quitTitle' : 'quiz.quitPracticeTitle')}
+          body={t(isLesson ? 'quiz.quitBody' : 'quiz.quitPracticeBody')}
+          confirmLabel={t('quiz.quit')}
+          cancelLabel={t('quiz.keepGoing')}
+          onConfirm={onLeave}
+          onCancel={onClose}
+        />
+      );
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lettersOf } from '../../../rules/letters.js';
+import { plainText } from '../../../rules/markup.js';
+import { directionOf } from '../../../rules/scripts.js';
+import { joinTiles } from '../../../rules/tiles.js';
+import { useT } from '../../utils/i18n.js';
+import { RADIUS, useColors } from '../../utils/theme.js';
+import { ContentText } from '../shared/ContentText.js';
+import { Text } from '../shared/Text.js';
+import { Tile } from './Tile.js';
+import { useKeys } from './useKeys.js';
+
+/** Builds a typed answer from `tiles`: a tap adds one to the end, and a tap on a placed one takes it back. */
+export function TileEntry({ question, tiles, languageCode, given, onChange }) {
+  const t = useT();
+  const colors = useColors();
+  const [placed, setPlaced] = useState([]);
+  const isRtl = directionOf(question.correct[0]) === 'rtl';
+  // Arabic letters change shape when they join, so a word that is being spelt also shows whole.
+  const isSpelt = isRtl && !question.correct[0].includes(' ') && tiles.some((tile) => lettersOf(tile).length === 1);
+
+  function place(next) {
+    setPlaced(next);
+    onChange(
+      joinTiles(
+        question,
+        next.map((index) => tiles[index]),
+      ),
+    );
+  }
+
+  useKeys((key) => {
+    const index = key - 1;
+    if (!tiles[index]) return false;
+    place(placed.includes(index) ? placed.filter((other) => other !== index) : [...placed, index]);
+    return true;
+  });
+
+  return (
+    <View style={styles.entry}>
+      <View role="group" aria-label={t('quiz.yourAnswer')} style={[styles.answer, { borderColor: colors.outline }]}>
+        <View style={[styles.tiles, isRtl && styles.rtl]}>
+          {placed.map((index) => (
+            <Tile
+              key={index}
+              text={tiles[index]}
+              languageCode={languageCode}
+              aria-label={t('entry.removeTile', { text: plainText(tiles[index]) })}
+              onPress={() => place(placed.filter((other) => other !== index))}
+            />
+          ))}
+        </View>
+        {!placed.length && (
+          <Text size="small" tone="muted" centered>
+            {t('entry.tilesHint')}
+          </Text>
+        )}
+        {isSpelt && placed.length > 0 && (
+          <ContentText size="large" centered languageCode={languageCode}>
+            {given}
+          </ContentText>
+        )}
+      </View>
+      <View style={[styles.tiles, styles.bank, isRtl && styles.rtl]}>
+        {tiles.map((tile, index) => (
+          <Tile
+            key={index}
+            text={tile}
+            languageCode={languageCode}
+            isUsed={placed.includes(index)}
+            onPress={() => place([...placed, index])}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: 16 },
+  answer: {
+    minHeight: 124,
+    justifyContent: 'center',
+    padding: 8,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  bank: { justifyContent: 'center' },
+  rtl: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { kanaFor, specialLettersOf, tilesOf } from '../../../rules/arrangement.js';
+import { scriptOf } from '../../../rules/scripts.js';
+import { useT } from '../../utils/i18n.js';
+import { Button } from '../shared/Button.js';
+import { KeyboardEntry } from './KeyboardEntry.js';
+import { TileEntry } from './TileEntry.js';
+import { TypedVerdict } from './TypedVerdict.js';
+
+/** A typed answer, entered by keyboard or by tiles. Tiles come first unless romaji can spell the answer. */
+export function TypedEntry({ question, neighbours, random, nativeName, verdict, onSubmit, ...entry }) {
+  const t = useT();
+  const { languageCode, onChange } = entry;
+  const kana = kanaFor(question, languageCode);
+  const [tiles] = useState(() => tilesOf(question, neighbours, random));
+  const isSpellable = kana && question.correct.some((answer) => !/[\u3400-\u9fff]/.test(answer));
+  const [usesTiles, setUsesTiles] = useState(Boolean(question.tiles || (tiles && !isSpellable)));
+  const letters = scriptOf(question.correct[0]) === 'latin' && !kana ? specialLettersOf(languageCode, neighbours) : [];
+
+  function switchEntry() {
+    onChange(null);
+    setUsesTiles(!usesTiles);
+  }
+
+  if (verdict)
+    return <TypedVerdict question={question} verdict={verdict} languageCode={languageCode} nativeName={nativeName} />;
+  return (
+    <View>
+      {usesTiles ? (
+        <TileEntry question={question} tiles={tiles} {...entry} />
+      ) : (
+        <KeyboardEntry question={question} letters={letters} kana={kana} onSubmit={onSubmit} {...entry} />
+      )}
+      {tiles && (
+        <Button mode="text" icon={usesTiles ? 'keyboard' : 'box'} onPress={switchEntry}>
+          {t(usesTiles ? 'entry.useKeyboard' : 'entry.useTiles')}
+        </Button>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { StyleSheet, View } from 'react-native';
+
+import { plainText } from '../../../rules/markup.js';
+import { runOf } from '../../../rules/quiz.js';
+import { t, useT } from '../../utils/i18n.js';
+import { RADIUS, useColors } from '../../utils/theme.js';
+import { Button, IconButton } from '../shared/Button.js';
+import { ContentText } from '../shared/ContentText.js';
+import { IconLine, Inline } from '../shared/Inline.js';
+import { Text } from '../shared/Text.js';
+import { MARK_ICONS } from './AnswerCard.js';
+import { rightText } from './answerText.js';
+
+const NOTABLE_RUN = 3;
+
+function headlineOf({ isCorrect, given }) {
+  if (isCorrect) return t('quiz.right');
+  return t(given === null ? 'quiz.timeUp' : 'quiz.wrong');
+}
+
+function consequencesOf(quiz, { isCorrect, isReview }) {
+  if (isCorrect) return [];
+  const comesBack = !isReview && !quiz.ending;
+  return [quiz.mode === 'lesson' && t('quiz.heartLost'), comesBack && t('quiz.comesBack')].filter(Boolean);
+}
+
+/** The whole verdict, for a screen reader. */
+export function spokenVerdict(quiz, question, verdict) {
+  const right = verdict.isCorrect ? [] : [`${t('quiz.rightAnswer')}: ${rightText(question, verdict.given)}.`];
+  return plainText(
+    [`${headlineOf(verdict)}.`, ...right, question.explanation, ...consequencesOf(quiz, verdict)].join(' '),
+  );
+}
+
+/** The bordered box under a checked question. `onOpen` takes the name of a sheet. */
+export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
+  const t = useT();
+  const colors = useColors();
+  const mark = verdict.isCorrect ? 'right' : 'wrong';
+  const run = runOf(quiz);
+  const consequences = consequencesOf(quiz, verdict).join(' ');
+  return (
+    <View onLayout={onLayout} style={[styles.box, { backgroundColor: colors.card, borderColor: colors[mark] }]}>
+      <Inline spread>
+        <IconLine icon={MARK_ICONS[mark]} tone={mark} size="large" bold>
+          {headlineOf(verdict)}
+        </IconLine>
+        {run >= NOTABLE_RUN && (
+          <IconLine icon="star" tone="text" iconTone="star" bold>
+            {t('quiz.run', { count: run })}
+          </IconLine>
+        )}
+      </Inline>
+      {question.type === 'match' && !verdict.isCorrect && (
+        <View>
+          <Text size="small" tone="muted">
+            {t('quiz.rightAnswer')}
+          </Text>
+          <ContentText bold languageCode={lesson.languageCode} canTapToHear>
+            {rightText(question, verdict.given)}
+          </ContentText>
+        </View>
+      )}
+      <ContentText languageCode={lesson.languageCode} canTapToHear>
+        {question.explanation}
+      </ContentText>
+      {consequences ? (
+        <Text size="small" tone="muted">
+          {consequences}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>
+        <Inline style={styles.help}>
+          {lesson.notes ? (
+            <Button mode="text" icon="book" onPress={() => onOpen('notes')}>
+              {t('quiz.notes')}
+            </Button>
+          ) : null}
+        </Inline>
+        {quiz.mode !== 'preview' && (
+          <IconButton icon="flag" tone="muted" label={t('report.title')} onPress={() => onOpen('report')} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: 14, paddingBottom: 2, gap: 8, borderWidth: 1, borderLeftWidth: 4, borderRadius: RADIUS },
+  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, marginTop: -4 },
+  help: { flex: 1, columnGap: 0 },
+});

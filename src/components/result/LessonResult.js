@@ -1,0 +1,67 @@
+import { scoreOf } from '../../../rules/quiz.js';
+import { isPassed, lessonState, passMark } from '../../../rules/unlocking.js';
+import { useLessonPlace } from '../../store/catalogue.js';
+import { useHearts } from '../../store/clock.js';
+import { beginLesson } from '../../store/launch.js';
+import { useWallet } from '../../store/wallet.js';
+import { useT } from '../../utils/i18n.js';
+import { DifficultyBadge } from '../shared/DifficultyBadge.js';
+import { IconLine, Inline } from '../shared/Inline.js';
+import { useAction } from '../shared/useAction.js';
+import { ResultFrame } from './ResultFrame.js';
+import { Reveal } from './Reveal.js';
+import { Rewards } from './Rewards.js';
+
+export function LessonResult({ quiz, outcome, navigation, ...frame }) {
+  const t = useT();
+  const [lesson] = Object.values(quiz.lessons);
+  const place = useLessonPlace(lesson.id);
+  const records = useWallet((state) => state.records);
+  const hearts = useHearts();
+  const score = scoreOf(quiz);
+  const hasPassed = isPassed(score);
+  const next = place?.subject.lessons[place.index + 1];
+  const isNextOpen = next && (hasPassed || lessonState(records, place.subject.lessons, place.index + 1) !== 'locked');
+  const isNewlyOpen = next && hasPassed && !isPassed(outcome.bestBefore) && !records[next.id]?.best;
+  const needed = { mark: passMark(score.total), total: score.total, title: next?.title };
+
+  const openIntro = (lessonId) => navigation.replace('LessonIntro', { lessonId });
+  const retry = useAction(() =>
+    hearts ? beginLesson(lesson.id).then(() => navigation.replace('Quiz')) : openIntro(lesson.id),
+  );
+  const nextAction = isNextOpen && { label: t('result.nextLesson'), onPress: () => openIntro(next.id) };
+  const retryAction = place && { label: t('result.tryAgain'), onPress: retry.run };
+  const trackAction = {
+    label: t('result.toTrack'),
+    onPress: () => navigation.popTo('Track', { trackId: lesson.trackId }),
+  };
+  const passedHeadline = score.correctFirstTry === score.total ? 'result.perfect' : 'result.passed';
+
+  return (
+    <ResultFrame
+      {...frame}
+      quiz={quiz}
+      title={lesson.title}
+      headline={t(hasPassed ? passedHeadline : 'result.completed')}
+      tone={hasPassed ? 'right' : 'primary'}
+      actions={hasPassed ? [nextAction, trackAction, retryAction] : [retryAction, nextAction, trackAction]}
+    >
+      <Inline centered>
+        <DifficultyBadge difficulty={lesson.difficulty} />
+      </Inline>
+      <Rewards outcome={outcome} />
+      {isNewlyOpen && (
+        <Reveal step={4}>
+          <IconLine icon="check" tone="right" bold>
+            {t('result.unlocked', { title: next.title })}
+          </IconLine>
+        </Reveal>
+      )}
+      {!hasPassed && !isPassed(outcome.bestBefore) && (
+        <IconLine icon="lock" tone="text">
+          {t(next && !isNextOpen ? 'result.toUnlock' : 'result.toPass', needed)}
+        </IconLine>
+      )}
+    </ResultFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { scoreOf } from '../../../rules/quiz.js';
+import { shareText } from '../../services/share.js';
+import { notifyBriefly } from '../../store/notices.js';
+import { useT } from '../../utils/i18n.js';
+import { MissedList } from '../quiz/MissedList.js';
+import { useKeys } from '../quiz/useKeys.js';
+import { Button, IconButton } from '../shared/Button.js';
+import { Screen } from '../shared/Screen.js';
+import { useAction } from '../shared/useAction.js';
+import { useIsLasting } from '../shared/useIsLasting.js';
+import { ScoreBadge } from './ScoreBadge.js';
+
+// The buttons appear where Continue was, so a tap too many must not carry the learner past their result.
+const SETTLE = 400;
+
+/** What every result has. `actions` are `{ label, onPress }`, the main one first. */
+export function ResultFrame({ quiz, title, headline, tone = 'primary', actions, isFocused, onBack, children }) {
+  const t = useT();
+  const score = scoreOf(quiz);
+  const isSettled = useIsLasting(isFocused, SETTLE);
+  const [main, ...others] = actions.filter(Boolean);
+
+  const share = useAction(async () => {
+    const text = t('result.shareText', { right: score.correctFirstTry, total: score.total, title });
+    if (await shareText(text)) notifyBriefly(t('result.copied'));
+  });
+
+  useKeys((key) => key === 'Enter' && isSettled && Boolean(main.onPress() ?? true));
+
+  const footer = (
+    <View style={[styles.buttons, !isSettled && styles.settling]}>
+      <Button onPress={main.onPress}>{main.label}</Button>
+      {others.length > 0 && (
+        <View style={styles.others}>
+          {others.map(({ label, onPress }) => (
+            <Button key={label} mode="outlined" onPress={onPress} style={styles.other}>
+              {label}
+            </Button>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+  const shareButton = quiz.mode !== 'preview' && (
+    <IconButton icon="share" tone="onHeader" label={t('result.share')} onPress={share.run} />
+  );
+
+  return (
+    <Screen title={title} onBack={onBack} actions={shareButton} footer={footer}>
+      <ScoreBadge score={score} headline={headline} tone={tone} />
+      {children}
+      <MissedList quiz={quiz} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 8 },
+  settling: { pointerEvents: 'none' },
+  others: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  other: { flexGrow: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { percentOf } from '../../../rules/rewards.js';
+import { useT } from '../../utils/i18n.js';
+import { useColors } from '../../utils/theme.js';
+import { Drawing } from '../shared/Drawing.js';
+import { Text } from '../shared/Text.js';
+import { Reveal } from './Reveal.js';
+
+const SIZE = 132;
+const RADIUS = 58;
+const RING = `M${SIZE / 2} ${SIZE / 2 - RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${2 * RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${-2 * RADIUS}`;
+const LENGTH = 2 * Math.PI * RADIUS;
+
+/** The score as a ring, with `headline` and the count under it. */
+export function ScoreBadge({ score: { correctFirstTry: right, total }, headline, tone }) {
+  const t = useT();
+  const colors = useColors();
+  const ring = { d: RING, fill: 'none', strokeWidth: 12, stroke: colors.primaryTint };
+  const arc = {
+    ...ring,
+    stroke: colors[tone],
+    strokeLinecap: 'round',
+    strokeDasharray: `${(LENGTH * right) / total} ${LENGTH}`,
+  };
+  return (
+    <View style={styles.badge}>
+      <Reveal isPop>
+        <Drawing width={SIZE} height={SIZE} paths={right ? [ring, arc] : [ring]} />
+        <View style={styles.centre}>
+          <Text size="title" bold allowFontScaling={false} style={styles.figure}>
+            {t('common.percent', { count: percentOf(right, total) })}
+          </Text>
+        </View>
+      </Reveal>
+      <Text heading={2} size="title" bold centered tone={tone}>
+        {headline}
+      </Text>
+      <Text tone="muted" centered>
+        {t('result.score', { right, total })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', gap: 4 },
+  centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  // The ring does not grow with the text size, and the count under it says the same.
+  figure: { fontSize: 30, lineHeight: 44 },
+});

@@ -1,0 +1,81 @@
+import 'react-native-gesture-handler';
+import { useEffect, useMemo, useState } from 'react';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { needsOnboarding } from '../../rules/account.js';
+import { Icon } from '../components/shared/Icon.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Failed, Loading } from '../components/shared/States.js';
+import { OnboardingScreen } from '../screens/OnboardingScreen.js';
+import { openAccount } from '../store/account.js';
+import { syncNow, useSync } from '../store/sync.js';
+import { useSession } from '../store/session.js';
+import { loadVoices } from '../store/voices.js';
+import { useWallet } from '../store/wallet.js';
+import { useT } from '../utils/i18n.js';
+import { useColors } from '../utils/theme.js';
+import { Navigator } from './Navigator.js';
+
+// Paper draws our icons, which spares the app an icon font.
+const PAPER_SETTINGS = { icon: ({ name, size, color }) => <Icon name={name} size={size} color={color} /> };
+
+function materialThemeOf(colors) {
+  const base = colors.isDark ? MD3DarkTheme : MD3LightTheme;
+  const { primary, onPrimary, page, card, text, muted, wrong, outline, line } = colors;
+  const ours = { primary, onPrimary, outline, background: page, surface: card, error: wrong, outlineVariant: line };
+  return { ...base, colors: { ...base.colors, ...ours, onSurface: text, onSurfaceVariant: muted } };
+}
+
+function Waiting({ error, onRetry }) {
+  const t = useT();
+  return (
+    <Screen title={t('app.name')}>
+      {error ? <Failed error={error} onRetry={onRetry} /> : <Loading onRetry={onRetry} />}
+    </Screen>
+  );
+}
+
+function OpenAccount() {
+  const isNew = useWallet(({ profile }) => needsOnboarding(profile));
+  const hasSynced = useWallet((state) => state.hasSynced);
+  const hasToken = useSession((state) => Boolean(state.token));
+  const hasFailed = useSync((state) => state.failures > 0);
+  // On a new phone an empty wallet would look like lost progress, so the first snapshot is worth one wait.
+  const [hasWaited, setWaited] = useState(isNew);
+  if (!hasWaited && (hasSynced || hasFailed || !hasToken)) setWaited(true);
+
+  if (isNew) return <OnboardingScreen />;
+  return hasWaited ? <Navigator /> : <Waiting onRetry={syncNow} />;
+}
+
+/** Everything behind sign-in. */
+export function LearnerApp({ account }) {
+  const colors = useColors();
+  const theme = useMemo(() => materialThemeOf(colors), [colors]);
+  const [firstAccount] = useState(account);
+  const [state, setState] = useState({ round: 0 });
+
+  useEffect(() => {
+    const opening = openAccount(firstAccount);
+    opening.then(
+      () => setState((old) => ({ ...old, isOpen: true })),
+      (error) => setState((old) => ({ ...old, error })),
+    );
+    loadVoices();
+    return () =>
+      void opening.then(
+        (close) => close(),
+        () => {},
+      );
+  }, [firstAccount, state.round]);
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      {state.isOpen ? (
+        <OpenAccount />
+      ) : (
+        <Waiting error={state.error} onRetry={() => setState({ round: state.round + 1 })} />
+      )}
+    </PaperProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import { FollowedTracksScreen } from '../screens/FollowedTracksScreen.js';
+import { HomeScreen } from '../screens/HomeScreen.js';
+import { LessonIntroScreen } from '../screens/LessonIntroScreen.js';
+import { PracticeScreen } from '../screens/PracticeScreen.js';
+import { QuizScreen } from '../screens/QuizScreen.js';
+import { ResultScreen } from '../screens/ResultScreen.js';
+import { SettingsScreen } from '../screens/SettingsScreen.js';
+import { SignInAgainScreen } from '../screens/SignInAgainScreen.js';
+import { TrackScreen } from '../screens/TrackScreen.js';
+
+export const ROUTES = {
+  Home: HomeScreen,
+  Track: TrackScreen,
+  LessonIntro: LessonIntroScreen,
+  Quiz: QuizScreen,
+  Result: ResultScreen,
+  Practice: PracticeScreen,
+  Settings: SettingsScreen,
+  FollowedTracks: FollowedTracksScreen,
+  SignInAgain: SignInAgainScreen,
+};

@@ -1,0 +1,69 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { DownloadLine, UploadLine } from '../components/home/SyncLine.js';
+import { TodayCard } from '../components/home/TodayCard.js';
+import { BareTrackCard, TrackCard } from '../components/home/TrackCard.js';
+import { WalletRow } from '../components/home/WalletRow.js';
+import { PracticeCard } from '../components/practice/PracticeCard.js';
+import { HeartsSheet } from '../components/quiz/HeartsPanel.js';
+import { Button, IconButton } from '../components/shared/Button.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Empty } from '../components/shared/States.js';
+import { Text } from '../components/shared/Text.js';
+import { refreshCatalogue, useCatalogue } from '../store/catalogue.js';
+import { lessonToContinue, useNextLessons } from '../store/launch.js';
+import { useWallet } from '../store/wallet.js';
+import { useT } from '../utils/i18n.js';
+
+export function HomeScreen({ navigation }) {
+  const t = useT();
+  const [showsHearts, setShowsHearts] = useState(false);
+  const profile = useWallet((state) => state.profile);
+  const published = useCatalogue((state) => state.published);
+  const upcoming = useNextLessons();
+  const next = lessonToContinue(upcoming);
+  const awaited = (published ?? []).filter(
+    ({ id }) => profile.followedTrackIds.includes(id) && !upcoming.some(({ track }) => track.id === id),
+  );
+  const go = (screen, params) => () => navigation.navigate(screen, params);
+
+  useFocusEffect(useCallback(() => void refreshCatalogue(), []));
+
+  const actions = <IconButton icon="settings" tone="onHeader" label={t('settings.title')} onPress={go('Settings')} />;
+  const footer = next && <Button onPress={go('LessonIntro', { lessonId: next.id })}>{t('home.continue')}</Button>;
+
+  return (
+    <Screen title={t('home.greeting', { name: profile.displayName })} actions={actions} footer={footer}>
+      <WalletRow onHeartsPress={() => setShowsHearts(true)} />
+      <UploadLine onSignIn={go('SignInAgain')} />
+      <TodayCard />
+      {next && <PracticeCard onBegun={go('Quiz')} onCustom={go('Practice')} />}
+      <Text heading={2} bold>
+        {t('home.tracks')}
+      </Text>
+      <DownloadLine />
+      {upcoming.map(({ track, lesson }) =>
+        track.lessons.length ? (
+          <TrackCard
+            key={track.id}
+            track={track}
+            lesson={lesson}
+            onOpen={go('Track', { trackId: track.id })}
+            onContinue={go('LessonIntro', { lessonId: lesson?.id })}
+          />
+        ) : (
+          <BareTrackCard key={track.id} track={track} />
+        ),
+      )}
+      {awaited.map((track) => (
+        <BareTrackCard key={track.id} track={track} />
+      ))}
+      {!upcoming.length && !awaited.length && <Empty title={t('home.noTracks')} body={t('home.noTracksHint')} />}
+      <Button mode="outlined" icon="plus" onPress={go('FollowedTracks')}>
+        {t('home.addTracks')}
+      </Button>
+      {showsHearts && <HeartsSheet onClose={() => setShowsHearts(false)} />}
+    </Screen>
+  );
+}

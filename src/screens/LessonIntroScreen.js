@@ -1,0 +1,118 @@
+import { useCallback } from 'react';
+
+import { PERFECT_BONUS_XP } from '../../rules/rewards.js';
+import { lessonState } from '../../rules/unlocking.js';
+import { RefillButton } from '../components/quiz/HeartsPanel.js';
+import { Button } from '../components/shared/Button.js';
+import { DifficultyBadge } from '../components/shared/DifficultyBadge.js';
+import { IconLine, Inline } from '../components/shared/Inline.js';
+import { Notes } from '../components/shared/Notes.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Empty, Failed, Loading } from '../components/shared/States.js';
+import { Text } from '../components/shared/Text.js';
+import { useAction, useLoaded } from '../components/shared/useAction.js';
+import { bestText, opensAfterText } from '../components/track/LessonRow.js';
+import { readLessons, useLessonPlace } from '../store/catalogue.js';
+import { useHearts, useNextHeart } from '../store/clock.js';
+import { beginLesson } from '../store/launch.js';
+import { useSay } from '../store/voices.js';
+import { useWallet } from '../store/wallet.js';
+import { countdownText, useT } from '../utils/i18n.js';
+
+function LessonNotes({ lessonId, languageCode }) {
+  const t = useT();
+  const canHear = Boolean(useSay(languageCode));
+  const { value, error, reload } = useLoaded(useCallback(() => readLessons([lessonId]), [lessonId]));
+  if (error) return <Failed error={error} onRetry={reload} />;
+  if (!value) return <Loading onRetry={reload} />;
+  if (!value[0]?.notes) return <Text tone="muted">{t('lesson.noNotes')}</Text>;
+  return (
+    <>
+      {canHear && <IconLine icon="speaker">{t('lesson.tapToHear')}</IconLine>}
+      <Notes source={value[0].notes} languageCode={languageCode} />
+    </>
+  );
+}
+
+function NoHeartsLine() {
+  const t = useT();
+  const time = countdownText(useNextHeart() ?? 0);
+  return (
+    <IconLine
+      icon="heart"
+      tone="text"
+      iconTone="outline"
+    >{`${t('outOfHearts.title')} · ${t('wallet.nextHeart', { time })}`}</IconLine>
+  );
+}
+
+function Actions({ place: { track, subject, index }, navigation }) {
+  const t = useT();
+  const hasHearts = useHearts() > 0;
+  const lesson = subject.lessons[index];
+  const isLocked = useWallet(({ records }) => lessonState(records, subject.lessons, index) === 'locked');
+  const start = useAction(() => beginLesson(lesson.id).then(() => navigation.replace('Quiz')));
+  const practise = (difficulty) => navigation.navigate('Practice', { trackId: track.id, difficulty });
+
+  if (isLocked) {
+    return (
+      <>
+        <IconLine icon="lock" tone="text">
+          {opensAfterText(t, subject.lessons[index - 1])}
+        </IconLine>
+        <Button mode="outlined" icon="target" onPress={() => practise(lesson.difficulty)}>
+          {t('lesson.practiseLevel', { level: t(`difficulty.${lesson.difficulty}`) })}
+        </Button>
+      </>
+    );
+  }
+  return (
+    <>
+      {!hasHearts && (
+        <>
+          <NoHeartsLine />
+          <RefillButton mode="outlined" />
+          <Button mode="outlined" icon="target" onPress={() => practise()}>
+            {t('outOfHearts.practise')}
+          </Button>
+        </>
+      )}
+      <Button disabled={!hasHearts} isBusy={start.isBusy} onPress={start.run}>
+        {t('lesson.start')}
+      </Button>
+    </>
+  );
+}
+
+export function LessonIntroScreen({ navigation, route }) {
+  const t = useT();
+  const { lessonId } = route.params;
+  const place = useLessonPlace(lessonId);
+  const best = useWallet(({ records }) => records[lessonId]?.best);
+
+  if (!place) {
+    return (
+      <Screen title={t('app.name')} onBack={navigation.goBack}>
+        <Empty title={t('track.gone')} />
+      </Screen>
+    );
+  }
+
+  const lesson = place.subject.lessons[place.index];
+  const facts = [
+    t('common.questions', { count: lesson.questionCount }),
+    t('lesson.reward', { count: lesson.xpReward, bonus: PERFECT_BONUS_XP }),
+    best && bestText(t, best),
+  ];
+  return (
+    <Screen title={lesson.title} onBack={navigation.goBack} footer={<Actions place={place} navigation={navigation} />}>
+      <Inline>
+        <DifficultyBadge difficulty={lesson.difficulty} />
+        <Text size="small" tone="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Inline>
+      <LessonNotes lessonId={lessonId} languageCode={place.track.languageCode} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+
+import { DEFAULT_DAILY_GOAL, profileProblems } from '../../rules/account.js';
+import { GoalChooser } from '../components/account/GoalChooser.js';
+import { SignOutButton } from '../components/account/SignOutButton.js';
+import { TrackChooser } from '../components/account/TrackChooser.js';
+import { Button } from '../components/shared/Button.js';
+import { ErrorText, Field } from '../components/shared/Field.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Text } from '../components/shared/Text.js';
+import { useAction } from '../components/shared/useAction.js';
+import { changeProfile } from '../store/account.js';
+import { useCatalogue } from '../store/catalogue.js';
+import { problemText, useT } from '../utils/i18n.js';
+
+export function OnboardingScreen() {
+  const t = useT();
+  const nameField = useRef(null);
+  const published = useCatalogue((state) => state.published);
+  const [name, setName] = useState('');
+  const [followedTrackIds, setFollowedTrackIds] = useState([]);
+  const [dailyGoalXp, setDailyGoalXp] = useState(DEFAULT_DAILY_GOAL);
+  const [wasTried, setTried] = useState(false);
+
+  const choices = { displayName: name.trim(), followedTrackIds, dailyGoalXp };
+  const problems = profileProblems(choices);
+  const lacksTrack = published?.length !== 0 && !followedTrackIds.length;
+
+  const start = useAction(async () => {
+    setTried(true);
+    if (problems.length) nameField.current.focus();
+    else if (!lacksTrack) await changeProfile(choices);
+  });
+
+  const footer = (
+    <>
+      <ErrorText>{wasTried && lacksTrack && t('onboarding.pickTrack')}</ErrorText>
+      <Button isBusy={start.isBusy} onPress={start.run}>
+        {t('onboarding.start')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen title={t('onboarding.title')} footer={footer}>
+      <Field
+        ref={nameField}
+        label={t('onboarding.name')}
+        value={name}
+        onChangeText={setName}
+        error={wasTried ? problemText(problems, 'displayName') : undefined}
+        autoComplete="name"
+      />
+      <GoalChooser value={dailyGoalXp} onChange={setDailyGoalXp} />
+      <Text heading={2} size="large" bold>
+        {t('onboarding.tracks')}
+      </Text>
+      <TrackChooser value={followedTrackIds} onChange={setFollowedTrackIds} />
+      <SignOutButton mode="text" />
+    </Screen>
+  );
+}

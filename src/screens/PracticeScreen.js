@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { REVIEW_SITTING, matchingLessons, questionCountOf } from '../../rules/plans.js';
+import { PracticeCard } from '../components/practice/PracticeCard.js';
+import { PracticeForm } from '../components/practice/PracticeForm.js';
+import { Button } from '../components/shared/Button.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Select } from '../components/shared/Select.js';
+import { Empty } from '../components/shared/States.js';
+import { Text } from '../components/shared/Text.js';
+import { useAction } from '../components/shared/useAction.js';
+import { beginPractice, useNextLessons, usePlayable } from '../store/launch.js';
+import { useT } from '../utils/i18n.js';
+
+export function PracticeScreen({ navigation, route }) {
+  const t = useT();
+  const { trackId, difficulty } = route.params ?? {};
+  const tracks = useNextLessons().flatMap(({ track }) => (track.lessons.length ? track : []));
+  const [choice, setChoice] = useState({
+    trackId,
+    subjectIds: [],
+    difficulties: difficulty ? [difficulty] : [],
+    isAdaptive: false,
+    length: REVIEW_SITTING,
+    seconds: 0,
+  });
+  const change = (changes) => setChoice({ ...choice, ...changes });
+  const track = tracks.find(({ id }) => id === choice.trackId) ?? tracks[0];
+  const lessons = usePlayable(track ? [track] : []);
+  const count = questionCountOf(matchingLessons(lessons, choice));
+  const openQuiz = () => navigation.replace('Quiz');
+  const start = useAction(() => beginPractice(lessons, { ...choice, trackId: track.id }).then(openQuiz));
+
+  if (!track) {
+    return (
+      <Screen title={t('practice.title')} onBack={navigation.goBack}>
+        <Empty icon="target" title={t('practice.nothing')} body={t('practice.nothingHint')} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <Text aria-live="polite" size="small" bold centered>
+        {t('practice.matches', { count })}
+      </Text>
+      <Button disabled={!count} isBusy={start.isBusy} onPress={start.run}>
+        {t('practice.start')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen title={t('practice.title')} onBack={navigation.goBack} footer={footer}>
+      <Text size="small" tone="muted">
+        {t('practice.free')}
+      </Text>
+      <PracticeCard onBegun={openQuiz} />
+      <Select
+        label={t('practice.track')}
+        options={tracks.map(({ id, title }) => ({ value: id, label: title }))}
+        value={track.id}
+        onChange={(id) => change({ trackId: id, subjectIds: [] })}
+      />
+      <PracticeForm track={track} lessons={lessons} choice={choice} onChange={change} />
+    </Screen>
+  );
+}
