@@ -9,7 +9,7 @@ import { Touchable } from '../shared/Touchable.js';
 import { MARK_ICONS } from './AnswerCard.js';
 
 /** One side of a pair. `link` is `{ row, partner, mark }` once it is paired; `row` chooses the pair's colour. */
-export function MatchTile({ text, languageCode, link, isSelected, disabled, onPress }) {
+export function MatchTile({ text, languageCode, link, isSelected, ...props }) {
   const t = useT();
   const colors = useColors();
   const mark = link?.mark;
@@ -24,8 +24,7 @@ export function MatchTile({ text, languageCode, link, isSelected, disabled, onPr
       aria-label={link ? [pairing, mark && t(`quiz.${mark}`)].filter(Boolean).join(': ') : undefined}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      disabled={disabled}
-      onPress={onPress}
+      {...props}
       style={[styles.tile, paint]}
     >
       <ContentText bold centered languageCode={languageCode} targetSize={text.length < 16 ? 'large' : 'body'}>

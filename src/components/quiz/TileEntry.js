@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { lettersOf } from '../../../rules/letters.js';
 import { plainText } from '../../../rules/markup.js';
 import { directionOf } from '../../../rules/scripts.js';
-import { joinTiles } from '../../../rules/tiles.js';
+import { isBuiltByWord, joinTiles } from '../../../rules/tiles.js';
 import { useT } from '../../utils/i18n.js';
 import { RADIUS, useColors } from '../../utils/theme.js';
 import { ContentText } from '../shared/ContentText.js';
@@ -19,7 +19,7 @@ export function TileEntry({ question, tiles, languageCode, given, onChange }) {
   const [placed, setPlaced] = useState([]);
   const isRtl = directionOf(question.correct[0]) === 'rtl';
   // Arabic letters change shape when they join, so a word that is being spelt also shows whole.
-  const isSpelt = isRtl && !question.correct[0].includes(' ') && tiles.some((tile) => lettersOf(tile).length === 1);
+  const isSpelt = isRtl && !isBuiltByWord(question) && tiles.some((tile) => lettersOf(tile).length === 1);
 
   function place(next) {
     setPlaced(next);
@@ -63,7 +63,7 @@ export function TileEntry({ question, tiles, languageCode, given, onChange }) {
           </ContentText>
         )}
       </View>
-      <View style={[styles.tiles, styles.bank, isRtl && styles.rtl]}>
+      <View testID="tile-bank" style={[styles.tiles, styles.bank, isRtl && styles.rtl]}>
         {tiles.map((tile, index) => (
           <Tile
             key={index}
