@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { PROBLEMS_OF, lessonPublishProblems, questionPublishProblems } from '../../rules/content.js';
-import { KINDS } from '../../server/editor/kinds.js';
+import { KINDS } from '../../rules/editing.js';
 import { planNewCourse } from '../../server/import/course-plan.js';
 import { readStarterCourses } from '../../server/import/starter-courses.js';
 

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { PROBLEMS_OF, questionPublishProblems } from '../../rules/content.js';
+import { KINDS, itemProblems } from '../../rules/editing.js';
 import { ApiError, refuseProblems } from '../errors.js';
-import { KINDS, fieldsOf, hasSameFields, rowOfItem } from './kinds.js';
+import { fieldsOf, hasSameFields, rowOfItem } from './fields.js';
 import { refuseFullLesson } from './publishing.js';
 import { announce, childOf, countItems, parentIdOf, readItem, under } from './queries.js';
-
-/** What stops an item from being stored with the status that it has. */
-export const itemProblems = (kind, item) => [
-  ...PROBLEMS_OF[kind](item),
-  ...(kind === 'questions' && item.status === 'published' ? questionPublishProblems(item) : []),
-];
 
 export async function createItem(trx, kind, fields) {
   const { parent, defaults } = KINDS[kind];

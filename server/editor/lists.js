@@ -1,4 +1,5 @@
-import { KINDS, columnsOf, itemOfRow } from './kinds.js';
+import { KINDS } from '../../rules/editing.js';
+import { columnsOf, itemOfRow } from './fields.js';
 import { childOf, countItems, lineageOf, readItem } from './queries.js';
 
 async function childCounts(db, kind, items) {
@@ -15,7 +16,7 @@ async function childCounts(db, kind, items) {
 }
 
 /**
- * One page of a parent's children, drafts included, as `{ items, total, lineage }`. Lessons come without their notes.
+ * One page of a parent's children, drafts included, as `{ items, total, drafts, lineage }`. Lessons have no notes.
  * An item's `counts` has the number of its own children by status. `lineage` is the parent and all above it.
  */
 export async function listItems(db, kind, { parentId, offset, limit }) {
@@ -35,6 +36,7 @@ export async function listItems(db, kind, { parentId, offset, limit }) {
   return {
     items: rows.map((row) => ({ ...itemOfRow(kind, row), counts: countsOf(row) })),
     total: await countItems(db, kind, childOf(kind, parentId)),
+    drafts: await countItems(db, kind, childOf(kind, parentId), ['draft']),
     lineage,
   };
 }

@@ -1,6 +1,7 @@
+import { KINDS } from '../../rules/editing.js';
 import { recordContentChange } from '../catalogue/changes.js';
 import { notFound } from '../errors.js';
-import { KINDS, columnsOf, itemOfRow } from './kinds.js';
+import { columnsOf, itemOfRow } from './fields.js';
 
 const BATCH = 250;
 

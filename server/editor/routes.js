@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { STATUSES } from '../../rules/content.js';
+import { KINDS } from '../../rules/editing.js';
 import { createItem, deleteItem, updateItem } from './items.js';
-import { ID, KINDS, fieldsSchema } from './kinds.js';
+import { ID, fieldsSchema } from './fields.js';
 import { listItems } from './lists.js';
 import { publishReady, setStatus } from './publishing.js';
 import { readItem } from './queries.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_LENGTH } from '../../rules/content.js';
+import { KINDS } from '../../rules/editing.js';
 import { strictForm } from '../../rules/typed.js';
-import { KINDS } from '../editor/kinds.js';
 import { childOf, countItems, findItems, under } from '../editor/queries.js';
 import { questionIdentity } from './identity.js';
 import { emptyPlan } from './plan.js';

@@ -1,11 +1,13 @@
 import { pickCells, raggedTest, toQuestions } from './bank-rows.js';
 import { columnName, findHeader, missingRoles, nearestHeader, settleColumns } from './columns.js';
 import { settleReading } from './keys.js';
-import { MAX_COLUMNS, refuseOverRowLimit } from './limits.js';
+import { MAX_COLUMNS, MAX_TITLE_ROWS, refuseOverRowLimit } from './limits.js';
 import { FileRefusal, importProblem } from './problems.js';
 
 const HEADING_LENGTH = 60;
 const NO_HEADER = { row: 0, cells: [] };
+
+const excerptOf = (text) => text.trim().slice(0, HEADING_LENGTH).toWellFormed();
 
 function chooseSheet(sheets, name) {
   if (name === undefined) return sheets.find(({ rows }) => findHeader(rows)) ?? sheets[0];
@@ -27,7 +29,7 @@ function headingsOf(header, rows) {
   const width = Math.min(MAX_COLUMNS, Math.max(...sample.map(({ cells }) => cells.length)));
   return Array.from({ length: width }, (_, index) => ({
     column: columnName(index),
-    text: (sample.find(({ cells }) => cells[index]?.trim())?.cells[index] ?? '').trim().slice(0, HEADING_LENGTH),
+    text: excerptOf(sample.find(({ cells }) => cells[index]?.trim())?.cells[index] ?? ''),
   })).filter(({ text }) => text);
 }
 
@@ -58,6 +60,9 @@ export function readBank({ sheets, isDelimited }, choices = {}) {
     sheets: sheets.map(({ name }) => name),
     sheet: sheet.name,
     headerRow: header.row,
+    firstRows: sheet.rows
+      .slice(0, MAX_TITLE_ROWS)
+      .map(({ row, cells }) => ({ row, text: excerptOf(cells.slice(0, MAX_COLUMNS).filter(Boolean).join(', ')) })),
     headings: headingsOf(header, rows),
     columns,
     keys: null,

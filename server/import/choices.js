@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DIFFICULTIES, MAX_LENGTH, subjectProblems } from '../../rules/content.js';
-import { KEY_READINGS } from './keys.js';
+import { KEY_READINGS } from '../../rules/editing.js';
 
 const letters = (pattern, error) => z.string().toUpperCase().regex(pattern, error);
 const COLUMN = letters(/^[A-Z]{1,2}$/, 'Must be a column letter, such as B');

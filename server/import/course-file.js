@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { STATUSES } from '../../rules/content.js';
-import { ID, KINDS, fieldsOf, fieldsSchema } from '../editor/kinds.js';
+import { KINDS } from '../../rules/editing.js';
+import { ID, fieldsOf, fieldsSchema } from '../editor/fields.js';
 import { findItems, parentIdOf, readItem, under } from '../editor/queries.js';
 import { FileRefusal } from './problems.js';
 

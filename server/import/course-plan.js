@@ -1,6 +1,6 @@
 import { MAX_LESSON_QUESTIONS, lessonPublishProblems } from '../../rules/content.js';
-import { itemProblems } from '../editor/items.js';
-import { KINDS, fieldsOf, hasSameFields } from '../editor/kinds.js';
+import { KINDS, itemProblems } from '../../rules/editing.js';
+import { fieldsOf, hasSameFields } from '../editor/fields.js';
 import { batchesOf, childOf, findItems } from '../editor/queries.js';
 import { readTrackContent } from './course-file.js';
 import { derivedId, identityOf } from './identity.js';

@@ -1,4 +1,4 @@
-import { fieldsOf } from '../editor/kinds.js';
+import { fieldsOf } from '../editor/fields.js';
 import { planNewCourse } from './course-plan.js';
 
 /** A file's good questions and its problems, judged with no database. */

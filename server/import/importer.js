@@ -1,5 +1,6 @@
 // The one importer behind the Editor and the `import` command: it plans what `readImport` read, and shows the plan.
-import { fieldsOf } from '../editor/kinds.js';
+import { changedFields } from '../../rules/editing.js';
+import { fieldsOf } from '../editor/fields.js';
 import { readItem } from '../editor/queries.js';
 import { planBank } from './bank-plan.js';
 import { planCourse } from './course-plan.js';
@@ -17,12 +18,11 @@ export async function planImport(db, file, { subjectId, ...choices }) {
 }
 
 function describeUpdate({ kind, item, before, row = null }) {
-  const isChanged = (field) => JSON.stringify(item[field]) !== JSON.stringify(before[field]);
   const [was, now] = [before, item].map(({ type, options, correct }) => (type === 'single' ? options[correct] : null));
   return {
     row,
     name: (before.title ?? before.prompt).slice(0, NAME_LENGTH).toWellFormed(),
-    fields: Object.keys(fieldsOf(kind, item)).filter(isChanged),
+    fields: changedFields(before, fieldsOf(kind, item)),
     key: was && now && was !== now ? { was, now } : null,
   };
 }

@@ -1,3 +1,4 @@
+import { KEY_READINGS } from '../../rules/editing.js';
 import { comparableForm, withLatinDigits } from '../../rules/typed.js';
 import { letterIndex } from './columns.js';
 import { importProblem } from './problems.js';
@@ -31,8 +32,6 @@ export function keysOf(answer, options) {
   const number = /^\d+$/.test(label) ? Number(label) : NaN;
   return { letter: fit(letterIndex(label)), position: fit(number - 1), index: fit(number), text };
 }
-
-export const KEY_READINGS = ['letter', 'position', 'text', 'index'];
 
 /**
  * Decides from the whole answer column how to read it. Takes `[{ row, answer, keys }]` and returns `{ reading }`, or

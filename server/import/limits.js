@@ -1,8 +1,7 @@
+import { IMPORT_LIMITS } from '../../rules/editing.js';
 import { FileRefusal } from './problems.js';
 
-export const MAX_FILE_MB = 20;
-export const MAX_UNPACKED_MB = 100;
-export const MAX_ROWS = 50_000;
+export const { fileMb: MAX_FILE_MB, unpackedMb: MAX_UNPACKED_MB, rows: MAX_ROWS } = IMPORT_LIMITS;
 export const MAX_COLUMNS = 100;
 export const MB = 1024 * 1024;
 

@@ -1,9 +1,10 @@
 // A plan is what an import would store. The preview shows it, and `applyPlan` stores it.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { KINDS } from '../../rules/editing.js';
 import { recordContentChange } from '../catalogue/changes.js';
 import { storeFields } from '../editor/items.js';
-import { KINDS, rowOfItem } from '../editor/kinds.js';
+import { rowOfItem } from '../editor/fields.js';
 import { batchesOf } from '../editor/queries.js';
 import { shortHash } from '../hashing.js';
 

@@ -8,7 +8,13 @@ const resourceLimits = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 51
 /** `readImport` on a thread of its own, so that learners are served meanwhile and the memory is given back after. */
 export async function readImportInThread(bytes, choices) {
   const workerData = { bytes, choices: { ...choices } };
-  const worker = new Worker(new URL('./reader-worker.js', import.meta.url), { workerData, resourceLimits });
+  // A small buffer is a slice of a shared pool, which cannot be handed over.
+  const transferList = bytes.length > Buffer.poolSize ? [bytes.buffer] : [];
+  const worker = new Worker(new URL('./reader-worker.js', import.meta.url), {
+    workerData,
+    transferList,
+    resourceLimits,
+  });
   let reply;
   worker.once('message', (message) => (reply = message));
   try {

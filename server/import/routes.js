@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { z } from 'zod';
 
-import { ID } from '../editor/kinds.js';
+import { ID } from '../editor/fields.js';
 import { forEditors } from '../editor/routes.js';
 import { ApiError } from '../errors.js';
 import { CHOICES } from './choices.js';

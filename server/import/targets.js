@@ -1,5 +1,5 @@
 import { createItem } from '../editor/items.js';
-import { ID } from '../editor/kinds.js';
+import { ID } from '../editor/fields.js';
 import { childOf, findItems } from '../editor/queries.js';
 import { OperatorError } from '../errors.js';
 import { identityOf } from './identity.js';

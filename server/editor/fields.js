@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import { KINDS, changedFields } from '../../rules/editing.js';
+import { questionOfRow, rowOfQuestion } from '../catalogue/rows.js';
+
+// These schemas hold types alone. What is required, and what is allowed, is for `rules/content.js` to say.
+const text = z.string().trim();
+const optionalText = text.nullable().transform((value) => value || null);
+const emptyIfNull = (schema) => schema.nullable().transform((value) => value ?? '');
+const texts = z.array(text).max(1000);
+
+export const ID = z.guid().toLowerCase();
+
+/** What an editor writes in each kind of item. A kind's name is also its table's and its route's. */
+const FIELDS = {
+  tracks: { kind: text, title: text, languageCode: optionalText },
+  subjects: { title: text },
+  lessons: { title: text, difficulty: text, xpReward: z.number(), notes: emptyIfNull(z.string()) },
+  questions: {
+    type: text,
+    prompt: text,
+    options: texts,
+    correct: z.union([z.number(), z.boolean(), texts, z.null()]),
+    explanation: emptyIfNull(text),
+    lookupWord: optionalText,
+    keepOrder: z.boolean(),
+    exact: z.boolean(),
+    hear: z.boolean(),
+    listen: optionalText,
+    tiles: texts.nullable().transform((tiles) => (tiles?.length ? tiles : null)),
+  },
+};
+
+export const fieldsSchema = (kind) => z.object(FIELDS[kind]).partial();
+
+/** The fields that an editor writes, out of a whole item. */
+export const fieldsOf = (kind, item) => Object.fromEntries(Object.keys(FIELDS[kind]).map((name) => [name, item[name]]));
+
+export const hasSameFields = (kind, a, b) => !changedFields(a, fieldsOf(kind, b)).length;
+
+export function columnsOf(kind) {
+  const columns = [
+    'id',
+    KINDS[kind].parentKey,
+    ...Object.keys(FIELDS[kind]),
+    'order',
+    'status',
+    'version',
+    'wasPublished',
+  ];
+  return [...columns, kind === 'lessons' && 'revision'].filter(Boolean);
+}
+
+export const itemOfRow = (kind, row) => ({
+  ...(kind === 'questions' ? questionOfRow(row) : row),
+  wasPublished: Boolean(row.wasPublished),
+});
+
+export const rowOfItem = (kind, item) => (kind === 'questions' ? rowOfQuestion(item) : item);
