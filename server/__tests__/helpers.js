@@ -14,7 +14,7 @@ import { readSettings } from '../settings.js';
 
 export const CLI = fileURLToPath(new URL('../cli.js', import.meta.url));
 
-async function administer(url, statement) {
+export async function administer(url, statement) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -72,8 +72,14 @@ async function holdToSchema(request, reply, payload) {
  * The real app on a fresh database, with a clock that stands at `time.now` until a test moves it.
  * `newLearner()` and `newEditor()` give a signed-in client with its `id`, `email` and `token`, and no usable password.
  */
-export async function startServer({ now = Date.parse('2027-03-10T09:00:00Z'), env, settings, logStream } = {}) {
-  const storage = await createStorage();
+export async function startServer({
+  now = Date.parse('2027-03-10T09:00:00Z'),
+  env,
+  settings,
+  logStream,
+  storage,
+} = {}) {
+  storage ??= await createStorage();
   const time = { now };
   const allSettings = { ...readSettings({ ...storage.env, ...env }), ...settings };
   const database = await openDatabase(allSettings);

@@ -1,0 +1,53 @@
+import Sqlite from 'better-sqlite3';
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { attemptItem, sync } from '../../__tests__/content.js';
+import { administer, createStorage, serverFor } from '../../__tests__/helpers.js';
+import { sqliteFileIn } from '../sqlite.js';
+
+async function storageOf(release) {
+  const statements = readFileSync(new URL(`releases/${release}.sql`, import.meta.url), 'utf8');
+  const storage = await createStorage();
+  const { DATABASE_URL, DATA_DIR } = storage.env;
+  if (DATABASE_URL) await administer(DATABASE_URL, statements);
+  else new Sqlite(sqliteFileIn(DATA_DIR)).exec(statements).close();
+  return storage;
+}
+
+test('the database of release 1.0.0 opens, and its learner and editor carry on', async (t) => {
+  const now = Date.parse('2027-03-15T09:10:00Z');
+  const { guest, clientFor } = await serverFor(t, { now, storage: await storageOf('1.0.0') });
+  const signIn = async (email) =>
+    clientFor((await guest.post('/auth/signin', { email, password: 'fixture password' })).body.token);
+  const learner = await signIn('learner@example.com');
+
+  const { profile, storedWallet, lessons, dailyXp, reviews } = (await learner.get('/progress')).body;
+  assert.deepEqual([profile.displayName, profile.timezone, profile.reminderTime], ['মিতু', 'Asia/Dhaka', '19:30']);
+  const { xpTotal, diamonds, hearts, streakCount } = storedWallet;
+  assert.deepEqual([xpTotal, diamonds, hearts, streakCount], [130, 12, 4, 5]);
+  assert.deepEqual(
+    dailyXp.map(({ xp }) => xp),
+    [25, 25, 25, 25, 30],
+  );
+  assert.deepEqual([lessons[0].correctFirstTry, lessons[0].total, reviews.length], [4, 4, 4]);
+
+  const { tracks } = (await learner.get(`/catalogue?tracks=${profile.followedTrackIds}`)).body;
+  const [lesson, ...drafts] = tracks[0].subjects[0].lessons;
+  assert.deepEqual([lesson.revision, drafts], [2, []]);
+  assert.deepEqual(
+    lesson.questions.map(({ correct }) => correct),
+    [0, ["l'eau"], ['milk', 'tea']],
+  );
+
+  // A miss on the first revision, from before the last stored one, makes the server replay the stored Hearts.
+  const late = attemptItem({ ...lesson, revision: 1 }, Date.parse('2027-03-15T09:00:30Z'), { wrong: 1 });
+  late.payload.answers.length = 1;
+  const { outcomes, wallet } = await sync(learner, late);
+  assert.deepEqual([outcomes, wallet.hearts, wallet.heartsUpdatedAt], [['applied'], 3, '2027-03-15T09:00:30.000Z']);
+
+  const editor = await signIn('editor@example.com');
+  assert.equal((await editor.patch(`/lessons/${lesson.id}`, { xpReward: 30 })).body.revision, 3);
+  assert.match(JSON.stringify((await editor.get('/editor/reports')).body), /unclear/);
+});
