@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#1f7575" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/full.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,15 +1,21 @@
 // Builds the web app into dist/web, unless it was already built from the same sources.
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { runExpo } from './support/expo.js';
+import { filesIn } from './support/files.js';
+
 const OUTPUT = 'dist/web';
-const STAMP = 'dist/web-sources.sha256';
+const STAMP = 'sources.sha256';
 const SOURCES = [
   'src',
   'rules',
   'public',
+  'assets',
+  'scripts/build-web.js',
+  'scripts/support',
+  'scripts/web',
   'index.js',
   'app.json',
   'babel.config.cjs',
@@ -17,23 +23,45 @@ const SOURCES = [
   'package-lock.json',
 ];
 
-const filesIn = (path) =>
-  statSync(path).isDirectory()
-    ? readdirSync(path)
-        .sort()
-        .flatMap((name) => filesIn(join(path, name)))
-    : [path];
+function hashOfSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap(filesIn))
+    if (!file.includes('__tests__')) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
 
-const hash = createHash('sha256');
-for (const file of SOURCES.flatMap(filesIn))
-  if (!file.includes('__tests__')) hash.update(file).update(readFileSync(file));
-const sources = hash.digest('hex');
+async function buildInto(folder) {
+  const [, { trimFonts }, { addServiceWorker }, { addTwins }] = await Promise.all([
+    runExpo(['export', '--platform', 'web', '--output-dir', folder]),
+    import('./web/fonts.js'),
+    import('./web/service-worker.js'),
+    import('./web/twins.js'),
+  ]);
+  rmSync(join(folder, 'metadata.json'));
+  await trimFonts(folder);
+  await Promise.all([addTwins(filesIn(folder), folder, OUTPUT), addServiceWorker(folder)]);
+  await addTwins([join(folder, 'sw.js')], folder, OUTPUT);
+}
 
-if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+/** The app is built aside and moved in whole with its stamp, so a running server or a failure never meets half of it. */
+async function build(sources) {
+  mkdirSync('dist', { recursive: true });
+  const scratch = mkdtempSync('dist/building-');
+  const folder = join(scratch, 'new');
+  try {
+    await buildInto(folder);
+    writeFileSync(join(folder, STAMP), sources);
+    if (existsSync(OUTPUT)) renameSync(OUTPUT, join(scratch, 'old'));
+    renameSync(folder, OUTPUT);
+  } finally {
+    rmSync(scratch, { recursive: true });
+  }
+}
+
+const sources = hashOfSources();
+const stamp = join(OUTPUT, STAMP);
+if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== sources) {
   console.log('Building the web app…');
-  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', OUTPUT], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
-  writeFileSync(STAMP, sources);
+  await build(sources);
+  console.log(`The web app is in ${OUTPUT}.`);
 }

@@ -13,6 +13,7 @@ import { Failed } from './components/shared/States.js';
 import { useLoaded } from './components/shared/useAction.js';
 import { WelcomeScreen } from './screens/WelcomeScreen.js';
 import { setPageLanguage } from './services/page.js';
+import { reloadForReleaseWhen, watchReleases } from './services/releases.js';
 import { loadPreferences } from './store/preferences.js';
 import { restoreSession, useSession } from './store/session.js';
 import { useLanguage } from './utils/i18n.js';
@@ -38,6 +39,10 @@ function Root() {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  useEffect(() => (isReady ? watchReleases() : undefined), [isReady]);
+
+  useEffect(() => reloadForReleaseWhen(({ isUntouched }) => isUntouched && isReady && !account), [isReady, account]);
 
   if (!isReady) return null;
   if (error) return <Failed error={error} onRetry={reload} />;

@@ -17,8 +17,8 @@ function stubSpeech(languages) {
 }
 
 /** The real server on a fresh database and the real clock, serving the built web app to Chromium. */
-export async function startWorld({ courses = false, env } = {}) {
-  const server = await startServer({ env });
+export async function startWorld({ courses = false, env, settings } = {}) {
+  const server = await startServer({ env, settings });
   Object.defineProperty(server.time, 'now', { get: () => Date.now() });
   if (courses) await addStarterCourses(server.database);
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { holdBrowserBack, onBrowserBack } from '../services/page.js';
+import { reloadForReleaseWhen } from '../services/releases.js';
 import { useQuiz } from '../store/quiz.js';
 import { useT } from '../utils/i18n.js';
 import { useColors } from '../utils/theme.js';
@@ -32,6 +33,8 @@ export function Navigator() {
       }),
     [navigation],
   );
+
+  useEffect(() => reloadForReleaseWhen(() => navigation.getCurrentRoute()?.name === 'Home'), [navigation]);
 
   return (
     <NavigationContainer

@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+
+/** Writes sw.js, which keeps the app in `folder` for offline use. It has no route for the API, so it caches none of it. */
+export async function addServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,json,ttf,png,ico}'],
+    // Workbox would otherwise skip the fonts, which Expo puts under assets/node_modules.
+    globIgnores: ['sw*.js'],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: 'index.html',
+    navigateFallbackAllowlist: [/^\/(privacy|delete-account)?(\?|$)/],
+    importScripts: ['sw-earlier-releases.js'],
+    runtimeCaching: [
+      {
+        urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/_expo/'),
+        handler: async ({ request }) => (await globalThis.caches.match(request)) ?? fetch(request),
+      },
+    ],
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    mode: 'production',
+    sourcemap: false,
+  });
+  if (warnings.length) throw new Error(warnings.join('\n'));
+}
