@@ -5,3 +5,5 @@ export const tellOtherTabs = () => {};
 export const onOtherTab = () => () => {};
 
 export const aloneAmongTabs = (work) => work();
+
+export const tabLock = null;

@@ -10,4 +10,9 @@ export function onOtherTab(topic, listener) {
 }
 
 /** Browsers offer locks only over https and on localhost. Without one, the server still pays a repeated upload once. */
-export const aloneAmongTabs = (work) => (navigator.locks ? navigator.locks.request('quiz-learning', work) : work());
+const lock = (name) => (work) => (navigator.locks ? navigator.locks.request(name, work) : work());
+
+export const aloneAmongTabs = lock('quiz-learning');
+
+/** Held for each write of the learner's data. It is not the upload's lock, so an answer never waits for the network. */
+export const tabLock = lock('quiz-learning-storage');

@@ -4,7 +4,7 @@ import { dateAt } from '../../rules/time.js';
 import { failure } from '../services/client.js';
 import { newId, offsetAt } from '../services/device.js';
 import { openLearner } from '../services/learner/index.js';
-import { tellOtherTabs } from '../services/tabs.js';
+import { tabLock, tellOtherTabs } from '../services/tabs.js';
 import { errorText, t } from '../utils/i18n.js';
 import { notify } from './notices.js';
 import { call, useSession } from './session.js';
@@ -38,6 +38,7 @@ export async function openWallet(account) {
     random: Math.random,
     offsetAt,
     newId,
+    tabLock,
     onRejected,
     onChange(view, isOwnWrite) {
       if (isCurrent()) useWallet.setState(view);
