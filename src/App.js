@@ -11,8 +11,9 @@ import { ErrorBoundary } from './components/shared/ErrorBoundary.js';
 import { onDemand } from './components/shared/onDemand.js';
 import { Failed } from './components/shared/States.js';
 import { useLoaded } from './components/shared/useAction.js';
+import { PAGES } from './screens/pages.js';
 import { WelcomeScreen } from './screens/WelcomeScreen.js';
-import { setPageLanguage } from './services/page.js';
+import { openHomePage, pagePath, setPageLanguage } from './services/page.js';
 import { reloadForReleaseWhen, watchReleases } from './services/releases.js';
 import { loadPreferences } from './store/preferences.js';
 import { restoreSession, useSession } from './store/session.js';
@@ -46,6 +47,8 @@ function Root() {
 
   if (!isReady) return null;
   if (error) return <Failed error={error} onRetry={reload} />;
+  const Page = PAGES[pagePath()];
+  if (Page) return <Page navigation={{ goBack: openHomePage }} />;
   return account ? <LearnerApp key={account.id} account={account} /> : <WelcomeScreen />;
 }
 

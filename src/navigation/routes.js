@@ -1,7 +1,9 @@
 import { FollowedTracksScreen } from '../screens/FollowedTracksScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { LessonIntroScreen } from '../screens/LessonIntroScreen.js';
+import { DeleteAccountPage, PrivacyPage } from '../screens/pages.js';
 import { PracticeScreen } from '../screens/PracticeScreen.js';
+import { ProgressScreen } from '../screens/ProgressScreen.js';
 import { QuizScreen } from '../screens/QuizScreen.js';
 import { ResultScreen } from '../screens/ResultScreen.js';
 import { SettingsScreen } from '../screens/SettingsScreen.js';
@@ -15,7 +17,10 @@ export const ROUTES = {
   Quiz: QuizScreen,
   Result: ResultScreen,
   Practice: PracticeScreen,
+  Progress: ProgressScreen,
   Settings: SettingsScreen,
   FollowedTracks: FollowedTracksScreen,
+  Privacy: PrivacyPage,
+  DeleteAccount: DeleteAccountPage,
   SignInAgain: SignInAgainScreen,
 };

@@ -30,7 +30,12 @@ export function HomeScreen({ navigation }) {
 
   useFocusEffect(useCallback(() => void refreshCatalogue(), []));
 
-  const actions = <IconButton icon="settings" tone="onHeader" label={t('settings.title')} onPress={go('Settings')} />;
+  const actions = (
+    <>
+      <IconButton icon="chart" tone="onHeader" label={t('progress.title')} onPress={go('Progress')} />
+      <IconButton icon="settings" tone="onHeader" label={t('settings.title')} onPress={go('Settings')} />
+    </>
+  );
   const footer = next && <Button onPress={go('LessonIntro', { lessonId: next.id })}>{t('home.continue')}</Button>;
 
   return (

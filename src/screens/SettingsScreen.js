@@ -1,6 +1,8 @@
+import { DataCard } from '../components/account/DataCard.js';
 import { GoalChooser } from '../components/account/GoalChooser.js';
 import { LanguageChooser } from '../components/account/LanguageChooser.js';
 import { NameField } from '../components/account/NameField.js';
+import { ReminderCard } from '../components/account/ReminderCard.js';
 import { SignOutButton } from '../components/account/SignOutButton.js';
 import { Card } from '../components/shared/Card.js';
 import { Row, SwitchRow } from '../components/shared/Row.js';
@@ -41,6 +43,8 @@ export function SettingsScreen({ navigation }) {
           />
         ))}
       </Card>
+      <ReminderCard />
+      <DataCard onOpen={navigation.navigate} />
       <Text size="small" tone="muted" centered>
         {profile.email}
       </Text>

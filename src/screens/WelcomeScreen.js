@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CredentialsForm } from '../components/account/CredentialsForm.js';
@@ -7,12 +7,14 @@ import { Button } from '../components/shared/Button.js';
 import { Icon } from '../components/shared/Icon.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Text } from '../components/shared/Text.js';
+import { holdBrowserBack, onSystemBack } from '../services/page.js';
 import { useT } from '../utils/i18n.js';
 import { GUTTER, useColors } from '../utils/theme.js';
+import { PrivacyPage } from './pages.js';
 
 const EMBLEMS = ['heart', 'flame', 'diamond'];
 
-export function WelcomeScreen() {
+function Entrance({ onPrivacy }) {
   const t = useT();
   const colors = useColors();
   const [isNew, setNew] = useState(true);
@@ -31,15 +33,43 @@ export function WelcomeScreen() {
         </Text>
       </View>
       <LanguageChooser hideLabel />
-      <CredentialsForm isNew={isNew} />
-      <Button mode="outlined" onPress={() => setNew(!isNew)}>
-        {t(isNew ? 'welcome.toSignIn' : 'welcome.toSignUp')}
+      <CredentialsForm isNew={isNew}>
+        <Button mode="outlined" onPress={() => setNew(!isNew)}>
+          {t(isNew ? 'welcome.toSignIn' : 'welcome.toSignUp')}
+        </Button>
+      </CredentialsForm>
+      <Button mode="text" icon="lock" onPress={onPrivacy}>
+        {t('data.privacy')}
       </Button>
     </Screen>
   );
 }
 
+/** There is no navigator yet. The form stays mounted behind the privacy page, so that what was typed is kept. */
+export function WelcomeScreen() {
+  const [showsPrivacy, setShowsPrivacy] = useState(false);
+
+  useEffect(() => {
+    if (showsPrivacy) holdBrowserBack();
+    return onSystemBack(() => {
+      setShowsPrivacy(false);
+      return showsPrivacy;
+    });
+  }, [showsPrivacy]);
+
+  return (
+    <>
+      <View style={showsPrivacy ? styles.hidden : styles.fill}>
+        <Entrance onPrivacy={() => setShowsPrivacy(true)} />
+      </View>
+      {showsPrivacy && <PrivacyPage navigation={{ goBack: () => setShowsPrivacy(false) }} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
   hero: { gap: GUTTER, paddingVertical: GUTTER },
   emblems: { flexDirection: 'row', justifyContent: 'center', gap: 12 },
   emblem: { padding: GUTTER, borderRadius: GUTTER },

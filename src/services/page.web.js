@@ -18,6 +18,12 @@ export function onBrowserBack(listener) {
   return () => removeEventListener('popstate', onPop);
 }
 
+export const onSystemBack = onBrowserBack;
+
+export const pagePath = () => location.pathname;
+
+export const openHomePage = () => location.assign('/');
+
 /**
  * Offers `listener` each digit and Enter that is not meant for a field, a sheet or a button reached by Tab. It gives true
  * when it has used the key.

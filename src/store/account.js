@@ -1,11 +1,13 @@
-import { SLOW_CALL } from '../services/client.js';
+import { PATIENT, SLOW_CALL } from '../services/client.js';
 import { deviceTimeZone } from '../services/device.js';
+import { emptyOutbox, saveJson } from '../services/files.js';
 import { onOtherTab } from '../services/tabs.js';
 import { onWakeUp } from '../services/wakeUps.js';
 import { loadCatalogue, refreshCatalogue, refreshPublished, stopRefreshing } from './catalogue.js';
 import { notifyError } from './notices.js';
 import { resumeQuiz } from './quiz.js';
-import { beforeLeaving, useSession } from './session.js';
+import { keepReminder } from './reminder.js';
+import { beforeLeaving, call, useSession } from './session.js';
 import { stopSyncing, syncNow } from './sync.js';
 import { learner, openWallet, useWallet } from './wallet.js';
 
@@ -31,6 +33,13 @@ export async function countUnsent() {
   return waiting + setAside;
 }
 
+/** Saves all that the server holds about the learner as a file, after uploading whatever is waiting. */
+export async function downloadMyData() {
+  await syncNow();
+  const data = await call('GET', '/account/export', undefined, PATIENT);
+  await saveJson('quiz-learning-data.json', JSON.stringify(data, null, 2));
+}
+
 function onWalletChange(view, before) {
   if (view.waiting > before.waiting) syncNow();
   if (view.profile.followedTrackIds.join() !== before.profile.followedTrackIds.join()) refreshCatalogue();
@@ -46,6 +55,8 @@ export async function openAccount(account) {
     useSession.subscribe((session, before) => session.token && !before.token && catchUp()),
     onWakeUp(catchUp),
     onOtherTab('wallet', opened.reload),
+    keepReminder(),
+    beforeLeaving(emptyOutbox),
     beforeLeaving(close),
     stopRefreshing,
     stopSyncing,

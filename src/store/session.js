@@ -3,11 +3,10 @@ import { create } from 'zustand';
 import { createClient, failure } from '../services/client.js';
 import { accountPrefix } from '../services/learner/keys.js';
 import { serverAddress } from '../services/serverAddress.js';
-import { CONTENT_PREFIX } from '../services/storage.js';
 import { onOtherTab, tellOtherTabs } from '../services/tabs.js';
 import { forgetToken, readToken, saveToken } from '../services/token.js';
 import { t } from '../utils/i18n.js';
-import { notify, notifyError } from './notices.js';
+import { dismissNotice, notify, notifyError } from './notices.js';
 import { NO_PLACES, setPreferences } from './preferences.js';
 import { storage } from './storage.js';
 
@@ -33,26 +32,28 @@ export async function restoreSession() {
 
 onOtherTab(KEY, restoreSession);
 
-/** Wipes the account from this device. Published lessons stay for the next learner unless `isDeleted`. */
+/** Wipes the account from this device. Lessons and preferences stay for the next learner unless `isDeleted`. */
 export async function leaveAccount({ isDeleted = false } = {}) {
   const { account } = useSession.getState();
   if (!account) return;
   await Promise.all([...closers].map((close) => close()));
   await forgetToken();
-  await storage.remove([KEY]);
+  await setPreferences(NO_PLACES);
+  await storage.remove(isDeleted ? await storage.keys('') : [KEY]);
   tellOtherTabs(KEY);
   await storage.clear(accountPrefix(account.id));
-  if (isDeleted) await storage.clear(CONTENT_PREFIX);
-  await setPreferences(NO_PLACES);
   useSession.setState({ account: null, token: null });
+}
+
+async function wipeDeletedAccount() {
+  await leaveAccount({ isDeleted: true }).catch(notifyError);
+  notify(t('errors.account_deleted'));
 }
 
 async function onUnauthorized(code, token) {
   if (token !== useSession.getState().token) return;
   useSession.setState({ token: null });
-  if (code !== 'account_deleted') return;
-  await leaveAccount({ isDeleted: true }).catch(notifyError);
-  notify(t('errors.account_deleted'));
+  if (code === 'account_deleted') await wipeDeletedAccount();
 }
 
 const baseUrl = serverAddress();
@@ -67,8 +68,15 @@ export async function enterAccount(action, credentials) {
   const { token, profile } = await call('POST', `/auth/${action}`, credentials);
   await saveToken(`${profile.id} ${token}`);
   await storage.keep(KEY, profile);
+  dismissNotice(t('errors.account_deleted'));
   useSession.setState({ account: profile, token });
   tellOtherTabs(KEY);
+}
+
+/** If the reply is lost, the next call hears `account_deleted` and wipes the device then. */
+export async function deleteAccount() {
+  await call('DELETE', '/account');
+  await wipeDeletedAccount();
 }
 
 export async function signOut() {

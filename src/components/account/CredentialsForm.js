@@ -4,17 +4,23 @@ import { emailProblems, passwordProblems } from '../../../rules/account.js';
 import { enterAccount } from '../../store/session.js';
 import { errorText, problemText, useT } from '../../utils/i18n.js';
 import { Button } from '../shared/Button.js';
-import { ErrorText, Field } from '../shared/Field.js';
+import { ErrorText } from '../shared/Field.js';
 import { useAction } from '../shared/useAction.js';
+import { EmailField } from './EmailField.js';
 import { PasswordField } from './PasswordField.js';
+import { ResetForm } from './ResetForm.js';
 
-/** Signs up when `isNew`, and otherwise signs in. With `fixedEmail` only that account can be entered. */
-export function CredentialsForm({ isNew, fixedEmail, onEntered }) {
+/**
+ * Signs up when `isNew`, and otherwise signs in or resets the password. With `fixedEmail` only that account can be
+ * entered. `children` follow the form, except during a reset.
+ */
+export function CredentialsForm({ isNew, fixedEmail, onEntered, children }) {
   const t = useT();
   const passwordField = useRef(null);
   const [email, setEmail] = useState(fixedEmail ?? '');
   const [password, setPassword] = useState('');
   const [wasTried, setTried] = useState(false);
+  const [isResetting, setResetting] = useState(false);
   const problems = [...emailProblems(email), ...passwordProblems(password)];
   const shownProblems = wasTried ? problems : [];
 
@@ -28,18 +34,15 @@ export function CredentialsForm({ isNew, fixedEmail, onEntered }) {
     { showsError: true },
   );
 
+  const emailProps = { value: email, onChangeText: setEmail, readOnly: Boolean(fixedEmail) };
+  if (isResetting)
+    return <ResetForm emailProps={emailProps} onEntered={onEntered} onCancel={() => setResetting(false)} />;
+
   return (
     <>
-      <Field
-        label={t('welcome.email')}
-        value={email}
-        onChangeText={setEmail}
+      <EmailField
+        {...emailProps}
         error={problemText(shownProblems, 'email')}
-        readOnly={Boolean(fixedEmail)}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => passwordField.current.focus()}
       />
@@ -55,6 +58,12 @@ export function CredentialsForm({ isNew, fixedEmail, onEntered }) {
       <Button isBusy={submit.isBusy} onPress={submit.run}>
         {submit.error?.code === 'offline' ? t('common.retry') : t(isNew ? 'welcome.signUp' : 'welcome.signIn')}
       </Button>
+      {!isNew && (
+        <Button mode="text" onPress={() => setResetting(true)}>
+          {t('reset.forgot')}
+        </Button>
+      )}
+      {children}
     </>
   );
 }

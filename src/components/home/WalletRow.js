@@ -9,7 +9,9 @@ import { Inline } from '../shared/Inline.js';
 import { Text } from '../shared/Text.js';
 import { Touchable } from '../shared/Touchable.js';
 
-function Stat({ icon, iconTone = icon, name, count, caption, onPress }) {
+export const StatRow = ({ children }) => <View style={styles.row}>{children}</View>;
+
+export function Stat({ icon, iconTone = icon, name, count, caption, onPress }) {
   const t = useT();
   const colors = useColors();
   const Frame = onPress ? Touchable : View;
@@ -47,11 +49,11 @@ export function WalletRow({ onHeartsPress }) {
   const streak = useStreak();
   const diamonds = useWallet((state) => state.wallet.diamonds);
   return (
-    <View style={styles.row}>
+    <StatRow>
       <Stat icon="flame" iconTone={streak.isDue ? 'outline' : 'flame'} name={t('wallet.streak')} count={streak.count} />
       <HeartsStat onPress={onHeartsPress} />
       <Stat icon="diamond" name={t('wallet.diamonds')} count={diamonds} />
-    </View>
+    </StatRow>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useT } from '../../utils/i18n.js';
 import { Notes } from '../shared/Notes.js';
 import { ConfirmSheet, Sheet } from '../shared/Sheet.js';
+import { WordSheet } from '../word/WordSheet.js';
 import { HeartsSheet } from './HeartsPanel.js';
 import { OutOfHeartsSheet } from './OutOfHeartsSheet.js';
 import { ReportSheet } from './ReportSheet.js';
@@ -16,6 +17,8 @@ export function QuizSheets({ name, quiz, question, lesson, onClose, onLeave, onP
           <Notes source={lesson.notes} languageCode={lesson.languageCode} />
         </Sheet>
       );
+    case 'word':
+      return <WordSheet word={question.lookupWord} onClose={onClose} />;
     case 'report':
       return <ReportSheet questionId={question.id} onClose={onClose} />;
     case 'hearts':

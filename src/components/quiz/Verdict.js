@@ -76,6 +76,11 @@ export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
               {t('quiz.notes')}
             </Button>
           ) : null}
+          {question.lookupWord ? (
+            <Button mode="text" icon="search" onPress={() => onOpen('word')}>
+              {t('word.lookUp')}
+            </Button>
+          ) : null}
         </Inline>
         {quiz.mode !== 'preview' && (
           <IconButton icon="flag" tone="muted" label={t('report.title')} onPress={() => onOpen('report')} />

@@ -1,6 +1,8 @@
 import { account } from './account.js';
 import { common } from './common.js';
 import { learning } from './learning.js';
+import { ownership } from './ownership.js';
 import { quiz } from './quiz.js';
+import { study } from './study.js';
 
-export const bn = { ...common, ...account, ...learning, ...quiz };
+export const bn = { ...common, ...account, ...learning, ...ownership, ...quiz, ...study };

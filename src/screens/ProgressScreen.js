@@ -1,0 +1,38 @@
+import { Stat, StatRow } from '../components/home/WalletRow.js';
+import { Accuracy } from '../components/progress/Accuracy.js';
+import { XpChart } from '../components/progress/XpChart.js';
+import { Button } from '../components/shared/Button.js';
+import { Screen } from '../components/shared/Screen.js';
+import { Empty } from '../components/shared/States.js';
+import { useToday } from '../store/clock.js';
+import { useWallet } from '../store/wallet.js';
+import { useT } from '../utils/i18n.js';
+
+const PERIODS = [7, 30];
+
+export function ProgressScreen({ navigation }) {
+  const t = useT();
+  const today = useToday();
+  const { wallet, days, records, profile } = useWallet();
+  const isNew = !Object.keys(days).length && !Object.keys(records).length;
+  return (
+    <Screen title={t('progress.title')} onBack={navigation.goBack}>
+      {isNew ? (
+        <Empty icon="chart" title={t('progress.empty')} body={t('progress.emptyHint')}>
+          <Button onPress={navigation.goBack}>{t('progress.findLesson')}</Button>
+        </Empty>
+      ) : (
+        <>
+          <StatRow>
+            <Stat icon="flame" name={t('progress.longestStreak')} count={wallet.longestStreak} />
+            <Stat icon="star" name={t('progress.totalXp')} count={wallet.xpTotal} />
+          </StatRow>
+          {PERIODS.map((length) => (
+            <XpChart key={length} length={length} today={today} days={days} goal={profile.dailyGoalXp} />
+          ))}
+          <Accuracy />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { Linking } from 'react-native';
+import { create } from 'zustand';
+
+import { askPermission, cancelReminder, readPermission, scheduleReminder } from '../services/reminder.js';
+import { onWakeUp } from '../services/wakeUps.js';
+import { t, useLanguage } from '../utils/i18n.js';
+import { notify } from './notices.js';
+import { beforeLeaving } from './session.js';
+import { storage } from './storage.js';
+import { learner, today, useWallet } from './wallet.js';
+
+// Stored for as long as anything may be scheduled.
+const KEY = 'reminder';
+
+/** `isBlocked` says that a reminder is wanted and the system does not allow notifications. */
+export const useReminder = create(() => ({ isBlocked: false }));
+
+let isKept = false;
+let turn = Promise.resolve();
+
+const wishOf = ({ profile, days }) => ({ time: profile.reminderTime, isDoneToday: Boolean(days[today()]) });
+
+async function apply() {
+  const wish = isKept && wishOf(useWallet.getState());
+  const isBlocked = Boolean(wish.time) && !(await readPermission()).granted;
+  useReminder.setState({ isBlocked });
+  if (wish.time && !isBlocked) {
+    await storage.keep(KEY, true);
+    const texts = { channelName: t('reminder.title'), title: t('reminder.heading'), body: t('reminder.body') };
+    await scheduleReminder({ ...wish, ...texts });
+  } else if (await storage.get(KEY)) {
+    await cancelReminder();
+    await storage.remove([KEY]);
+  }
+}
+
+/** One at a time, so that the last wish stands. */
+const refresh = () => (turn = turn.then(apply).catch(() => notify(t('reminder.failed'))));
+
+/**
+ * Keeps the phone's reminder in step with the open account, and cancels it when the account leaves the phone. Gives the
+ * function that stops, which leaves the reminder scheduled. Each wake-up sets it afresh, since the zone, the date or the
+ * permission may have changed.
+ */
+export function keepReminder() {
+  isKept = true;
+  const stops = [
+    useWallet.subscribe((view, before) => JSON.stringify(wishOf(view)) !== JSON.stringify(wishOf(before)) && refresh()),
+    useLanguage.subscribe(refresh),
+    onWakeUp(refresh),
+    beforeLeaving(() => {
+      isKept = false;
+      return refresh();
+    }),
+  ];
+  refresh();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** `time` is HH:mm, or null for none. It is kept even if permission is refused, and works once that is given. */
+export async function setReminderTime(time) {
+  if (time && !useWallet.getState().profile.reminderTime) await askPermission(t('reminder.title'));
+  await learner().changeProfile({ reminderTime: time });
+}
+
+/** Asks while the system still lets the app ask, and after that opens its settings. */
+export async function unblockReminder() {
+  if ((await readPermission()).canAskAgain) await askPermission(t('reminder.title'));
+  else await Linking.openSettings();
+  await refresh();
+}
