@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
   field: { gap: 4 },
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADIUS },
-  tall: { minHeight: 2 * TOUCH, textAlignVertical: 'top' },
+  // A phone's field grows with its text by itself, and a browser's needs fieldSizing.
+  tall: { minHeight: 2 * TOUCH, textAlignVertical: 'top', fieldSizing: 'content' },
 });

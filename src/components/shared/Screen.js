@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
-  title: { flex: 1, paddingVertical: 4, paddingHorizontal: 4 },
+  title: { flex: 1, minWidth: 0, paddingVertical: 4, paddingHorizontal: 4 },
   inset: { paddingLeft: GUTTER - 4 },
   content: { flexGrow: 1, gap: GUTTER },
   ruled: { borderTopWidth: 1 },

@@ -61,8 +61,15 @@ export function ConfirmSheet({ title, body, confirmLabel, cancelLabel, onConfirm
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
-  sheet: { width: '100%', maxWidth: COLUMN, maxHeight: '90%', borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    alignSelf: 'center',
+    maxWidth: COLUMN,
+    maxHeight: '90%',
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+  },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingTop: 8 },
   title: { flex: 1 },
   content: { padding: GUTTER, paddingTop: 4, gap: 12 },
