@@ -30,7 +30,13 @@ export default [
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
-      globals: { ...globals['shared-node-browser'], __DEV__: 'readonly', process: 'readonly', require: 'readonly' },
+      globals: {
+        ...globals['shared-node-browser'],
+        __DEV__: 'readonly',
+        process: 'readonly',
+        require: 'readonly',
+        XMLHttpRequest: 'readonly',
+      },
     },
     rules: {
       'react/jsx-uses-vars': 'error',

@@ -15,6 +15,11 @@ const nativeNames = new LRUCache({
   },
 });
 
+export const withNativeName = (track) => ({
+  ...track,
+  nativeName: track.languageCode && nativeNames.memo(track.languageCode),
+});
+
 const findTracks = prepared((db) =>
   db
     .selectFrom('tracks')
@@ -28,7 +33,7 @@ const findTracks = prepared((db) =>
 export async function publishedTracks(db, ids) {
   const rows = await findTracks(db);
   return (ids ? rows.filter(({ id }) => ids.includes(id)) : rows).map(({ contentTag, ...track }) => ({
-    track: { ...track, nativeName: track.languageCode && nativeNames.memo(track.languageCode) },
+    track: withNativeName(track),
     contentTag,
   }));
 }

@@ -1,4 +1,5 @@
 import { KINDS } from '../../rules/editing.js';
+import { withNativeName } from '../catalogue/published.js';
 import { columnsOf, itemOfRow } from './fields.js';
 import { childOf, countItems, lineageOf, readItem } from './queries.js';
 
@@ -17,7 +18,7 @@ async function childCounts(db, kind, items) {
 
 /**
  * One page of a parent's children, drafts included, as `{ items, total, drafts, lineage }`. Lessons have no notes.
- * An item's `counts` has the number of its own children by status. `lineage` is the parent and all above it.
+ * An item's `counts` has the number of its own children by status. `lineage` is the track, down to the parent.
  */
 export async function listItems(db, kind, { parentId, offset, limit }) {
   const { parent } = KINDS[kind];
@@ -37,6 +38,6 @@ export async function listItems(db, kind, { parentId, offset, limit }) {
     items: rows.map((row) => ({ ...itemOfRow(kind, row), counts: countsOf(row) })),
     total: await countItems(db, kind, childOf(kind, parentId)),
     drafts: await countItems(db, kind, childOf(kind, parentId), ['draft']),
-    lineage,
+    lineage: lineage.map(({ item }, depth) => (depth ? item : withNativeName(item))),
   };
 }

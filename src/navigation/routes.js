@@ -1,3 +1,4 @@
+import { onDemand } from '../components/shared/onDemand.js';
 import { FollowedTracksScreen } from '../screens/FollowedTracksScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { LessonIntroScreen } from '../screens/LessonIntroScreen.js';
@@ -23,4 +24,5 @@ export const ROUTES = {
   Privacy: PrivacyPage,
   DeleteAccount: DeleteAccountPage,
   SignInAgain: SignInAgainScreen,
+  Editor: onDemand(() => import('../screens/editor/EditorScreen.js'), 'EditorScreen'),
 };

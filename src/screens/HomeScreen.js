@@ -32,6 +32,7 @@ export function HomeScreen({ navigation }) {
 
   const actions = (
     <>
+      {profile.isEditor && <IconButton icon="edit" tone="onHeader" label={t('home.editor')} onPress={go('Editor')} />}
       <IconButton icon="chart" tone="onHeader" label={t('progress.title')} onPress={go('Progress')} />
       <IconButton icon="settings" tone="onHeader" label={t('settings.title')} onPress={go('Settings')} />
     </>

@@ -58,10 +58,14 @@ async function onUnauthorized(code, token) {
 
 const baseUrl = serverAddress();
 
+/** A `call` that goes through `send` in place of `fetch`. */
+export const clientWith = (send) =>
+  baseUrl
+    ? createClient({ baseUrl, getToken: () => useSession.getState().token, onUnauthorized, send })
+    : () => Promise.reject(failure('insecure_server'));
+
 /** `call(method, path, body?, options?)` on the server, as the signed-in user. */
-export const call = baseUrl
-  ? createClient({ baseUrl, getToken: () => useSession.getState().token, onUnauthorized })
-  : () => Promise.reject(failure('insecure_server'));
+export const call = clientWith();
 
 /** `action` is `signup` or `signin`. */
 export async function enterAccount(action, credentials) {

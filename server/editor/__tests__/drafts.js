@@ -16,8 +16,8 @@ export async function ok(call) {
 }
 
 /** Creates a track, a subject, a lesson and its questions through the API, all drafts. */
-export async function createDrafts(editor, questionCount = 3) {
-  const track = await ok(editor.post('/tracks', { kind: 'school', title: 'Class 1' }));
+export async function createDrafts(editor, questionCount = 3, trackTitle = 'Class 1') {
+  const track = await ok(editor.post('/tracks', { kind: 'school', title: trackTitle }));
   const subject = await ok(editor.post('/subjects', { trackId: track.id, title: 'Sums' }));
   const lesson = await ok(editor.post('/lessons', { subjectId: subject.id, title: 'Adding one', difficulty: 'easy' }));
   const questions = [];

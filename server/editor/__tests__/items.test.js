@@ -118,7 +118,7 @@ test('a list is paged, and counts what each item holds', async () => {
   const { items, total, lineage } = await page(0);
   assert.deepEqual([items.length, total, items[0].counts], [1, 2, { published: 3, draft: 1 }]);
   assert.deepEqual(
-    lineage.map(({ item }) => item.title),
+    lineage.map(({ title }) => title),
     ['Class 1', 'Sums'],
   );
   assert.equal((await page(1)).items[0].title, 'Next');

@@ -24,6 +24,7 @@ export const learning = {
     streakStart: 'Finish a lesson today to start a streak.',
     streakSafe: 'Today counts towards your streak.',
     tracks: 'Your tracks',
+    editor: 'Editor',
     addTracks: 'Add or drop tracks',
     noTracks: 'You follow no tracks yet',
     noTracksHint: 'Choose a language, a class or an exam to begin.',

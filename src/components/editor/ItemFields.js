@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DIFFICULTIES, QUESTION_TYPES, TRACK_KINDS } from '../../../rules/content.js';
+import { ANSWER_FIELDS } from '../../../rules/editing.js';
+import { withLatinDigits } from '../../../rules/typed.js';
+import { digits, useT } from '../../utils/i18n.js';
+import { Button } from '../shared/Button.js';
+import { Card } from '../shared/Card.js';
+import { Notes } from '../shared/Notes.js';
+import { CheckRow } from '../shared/Row.js';
+import { Text } from '../shared/Text.js';
+import { ANSWER_EDITORS } from './AnswerFields.js';
+import { FormChoice, FormField } from './FormField.js';
+import { BLANK_ANSWERS } from './useItemForm.js';
+
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false };
+const SWITCHES = {
+  single: ['keepOrder', 'hear'],
+  truefalse: ['hear'],
+  typed: ['exact', 'hear'],
+  match: ['keepOrder', 'hear'],
+};
+
+const TrackFields = ({ form }) => (
+  <>
+    <FormField form={form} name="title" />
+    <FormChoice form={form} name="kind" values={TRACK_KINDS} scope="kinds" />
+    <FormField form={form} name="languageCode" isOptional hasHint {...AS_TYPED} />
+  </>
+);
+
+const SubjectFields = ({ form }) => <FormField form={form} name="title" />;
+
+function LessonFields({ form, languageCode }) {
+  const t = useT();
+  const [showsNotes, setShowsNotes] = useState(false);
+  const changeXp = (text) => {
+    const number = withLatinDigits(text);
+    form.change({ xpReward: /^\d{1,9}$/.test(number) ? Number(number) : text });
+  };
+  return (
+    <>
+      <FormField form={form} name="title" />
+      <FormChoice form={form} name="difficulty" values={DIFFICULTIES} scope="difficulty" />
+      <FormField
+        form={form}
+        name="xpReward"
+        inputMode="numeric"
+        value={digits(form.draft.xpReward)}
+        onChangeText={changeXp}
+      />
+      <FormField form={form} name="notes" hasHint multiline style={styles.notes} />
+      <Button
+        mode="text"
+        icon={showsNotes ? 'eyeOff' : 'eye'}
+        aria-expanded={showsNotes}
+        onPress={() => setShowsNotes(!showsNotes)}
+      >
+        {t('editor.showNotes')}
+      </Button>
+      {showsNotes && <Notes source={form.draft.notes} languageCode={languageCode} />}
+    </>
+  );
+}
+
+function QuestionFields({ form }) {
+  const t = useT();
+  const { draft } = form;
+  // Trying another type must not lose the answers typed for this one.
+  const [setAside, setSetAside] = useState(BLANK_ANSWERS);
+  const changeType = (type) => {
+    const answers = { ...setAside, [draft.type]: Object.fromEntries(ANSWER_FIELDS.map((name) => [name, draft[name]])) };
+    setSetAside(answers);
+    form.change({ ...answers[type], type });
+  };
+  const AnswerEditor = ANSWER_EDITORS[draft.type];
+  return (
+    <>
+      <FormChoice form={form} name="type" values={QUESTION_TYPES} scope="editor.types" onChange={changeType} />
+      <FormField form={form} name="prompt" hasHint multiline />
+      <AnswerEditor form={form} />
+      <FormField form={form} name="explanation" hasHint multiline />
+      <Text heading={2} size="large" bold>
+        {t('editor.extras')}
+      </Text>
+      <Card isFlush>
+        {SWITCHES[draft.type].map((name) => (
+          <CheckRow
+            key={name}
+            title={t(`editor.fields.${name}`)}
+            detail={t(`editor.hints.${name}`)}
+            value={draft[name]}
+            onChange={(isOn) => form.change({ [name]: isOn })}
+          />
+        ))}
+      </Card>
+      <FormField form={form} name="listen" isOptional hasHint {...AS_TYPED} />
+      <FormField form={form} name="lookupWord" isOptional hasHint {...AS_TYPED} />
+    </>
+  );
+}
+
+export const ITEM_FIELDS = {
+  tracks: TrackFields,
+  subjects: SubjectFields,
+  lessons: LessonFields,
+  questions: QuestionFields,
+};
+
+const styles = StyleSheet.create({ notes: { minHeight: 240 } });

@@ -1,0 +1,57 @@
+import { editorApi, exportTrack, previewLesson } from '../../store/editor.js';
+import { notify } from '../../store/notices.js';
+import { useT } from '../../utils/i18n.js';
+import { useAction } from '../shared/useAction.js';
+import { RowButton } from './ButtonRow.js';
+import { readyText } from './wording.js';
+
+function WorkButton({ work, ...props }) {
+  const { run, isBusy } = useAction(work);
+  return <RowButton isBusy={isBusy} onPress={run} {...props} />;
+}
+
+export function StarterCoursesButton({ onAdded }) {
+  const t = useT();
+  const add = async () => {
+    const { added } = await editorApi.addStarterCourses();
+    await onAdded();
+    notify(t(added.questions ? 'editor.startersAdded' : 'editor.startersHere', added));
+  };
+  return (
+    <WorkButton icon="book" work={add}>
+      {t('editor.addStarters')}
+    </WorkButton>
+  );
+}
+
+export function PublishReadyButton({ subjectId, onPublished }) {
+  const t = useT();
+  const publish = async () => {
+    const report = await editorApi.publishReady(subjectId);
+    await onPublished();
+    notify(readyText(report));
+  };
+  return (
+    <WorkButton icon="check" work={publish}>
+      {t('editor.ready.action')}
+    </WorkButton>
+  );
+}
+
+export function ExportButton({ track }) {
+  const t = useT();
+  return (
+    <WorkButton icon="download" work={() => exportTrack(track)}>
+      {t('editor.export')}
+    </WorkButton>
+  );
+}
+
+export function PreviewButton({ lessonId, onStarted }) {
+  const t = useT();
+  return (
+    <WorkButton icon="play" work={() => previewLesson(lessonId).then(onStarted)}>
+      {t('quiz.preview')}
+    </WorkButton>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import { QUESTION_DEFAULTS } from '../../../rules/content.js';
+import { KINDS, changedFields, itemProblems, mergeEdits } from '../../../rules/editing.js';
+import { editorApi } from '../../store/editor.js';
+import { useAction } from '../shared/useAction.js';
+
+/** What a question of each type starts with. */
+export const BLANK_ANSWERS = {
+  single: { options: ['', ''], correct: null, tiles: null },
+  truefalse: { options: [], correct: null, tiles: null },
+  typed: { options: [], correct: [''], tiles: null },
+  match: { options: ['', ''], correct: ['', ''], tiles: null },
+};
+
+const BLANKS = {
+  tracks: { title: '', kind: 'school', ...KINDS.tracks.defaults },
+  subjects: { title: '' },
+  lessons: { title: '', difficulty: 'easy', ...KINDS.lessons.defaults },
+  questions: { type: 'single', prompt: '', ...QUESTION_DEFAULTS, ...BLANK_ANSWERS.single },
+};
+
+const formOf = (kind, item) => Object.fromEntries(Object.keys(BLANKS[kind]).map((field) => [field, item[field]]));
+
+/**
+ * The state of an item's form; with no `item` it makes a new one. When another editor has saved first, their changes
+ * join the form, `theirParts` names them, and nothing is saved until Save is pressed again. Where both changed the same
+ * thing, `conflict` waits for `settle`.
+ */
+export function useItemForm(kind, item, parentId) {
+  const [stored, setStored] = useState(item);
+  const base = stored ? formOf(kind, stored) : BLANKS[kind];
+  const [draft, setDraft] = useState(base);
+  const [hasTried, setTried] = useState(false);
+  const [conflict, setConflict] = useState(null);
+  const [theirParts, setTheirParts] = useState([]);
+  const [saved, setSaved] = useState(null);
+  const problems = itemProblems(kind, { ...draft, status: stored?.status });
+
+  function settle(merge, choice) {
+    setStored(merge.theirs);
+    setDraft(merge[choice]);
+    setTheirParts(merge.theirParts);
+    setConflict(null);
+  }
+
+  async function update() {
+    try {
+      setSaved(await editorApi.update(kind, stored.id, { ...draft, version: stored.version }));
+    } catch (error) {
+      if (error.code !== 'stale_version') throw error;
+      const theirs = await editorApi.read(kind, stored.id);
+      // An earlier save got through, though its reply did not.
+      if (!changedFields(theirs, draft).length) return setSaved(theirs);
+      const merge = { theirs, ...mergeEdits(base, draft, formOf(kind, theirs)) };
+      if (merge.clashes.length) setConflict(merge);
+      else settle(merge, 'keepingMine');
+    }
+  }
+
+  const save = useAction(
+    async () => {
+      setTried(true);
+      setTheirParts([]);
+      if (problems.length) return;
+      if (stored) await update();
+      else setSaved(await editorApi.create(kind, parentId, draft));
+    },
+    { showsError: true },
+  );
+
+  return {
+    stored,
+    draft,
+    // Typing waits for a save, which would otherwise close the form on text that it had not sent.
+    change: (fields) => !save.isBusy && setDraft((old) => ({ ...old, ...fields })),
+    isChanged: !saved && changedFields(base, draft).length > 0,
+    problems: hasTried ? problems : [],
+    save,
+    saved,
+    conflict,
+    theirParts,
+    settle: (choice) => settle(conflict, choice),
+    dismissConflict: () => setConflict(null),
+    takeStatus: ({ status, wasPublished }) => setStored((old) => ({ ...old, status, wasPublished })),
+  };
+}

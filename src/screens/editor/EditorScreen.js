@@ -1,0 +1,33 @@
+import { Screen } from '../../components/shared/Screen.js';
+import { Empty } from '../../components/shared/States.js';
+import { useWallet } from '../../store/wallet.js';
+import { addStrings, useT } from '../../utils/i18n.js';
+import { editor as bn } from '../../utils/locales/bn/editor.js';
+import { importer as bnImporter } from '../../utils/locales/bn/importer.js';
+import { editor as en } from '../../utils/locales/en/editor.js';
+import { importer as enImporter } from '../../utils/locales/en/importer.js';
+import { FormScreen } from './FormScreen.js';
+import { ImportScreen } from './ImportScreen.js';
+import { ListScreen } from './ListScreen.js';
+import { ReportsScreen } from './ReportsScreen.js';
+
+addStrings({ en: { ...en, ...enImporter }, bn: { ...bn, ...bnImporter } });
+
+const VIEWS = { list: ListScreen, form: FormScreen, import: ImportScreen, reports: ReportsScreen };
+
+/** The Editor's one route, so that all of it loads on demand together. Its `view` parameter names a screen. */
+export function EditorScreen({ navigation, route }) {
+  const t = useT();
+  const isEditor = useWallet((state) => state.profile.isEditor);
+  const { view, ...params } = route.params ?? { view: 'list', kind: 'tracks' };
+  if (!isEditor) {
+    return (
+      <Screen title={t('home.editor')} onBack={navigation.goBack}>
+        <Empty icon="lock" title={t('errors.not_permitted')} body={t('editor.staffOnly')} />
+      </Screen>
+    );
+  }
+  const View = VIEWS[view];
+  const open = (name, values) => navigation.push('Editor', { view: name, ...values });
+  return <View navigation={navigation} open={open} {...params} />;
+}

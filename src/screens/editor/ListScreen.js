@@ -1,0 +1,116 @@
+import { useCallback } from 'react';
+
+import { KINDS } from '../../../rules/editing.js';
+import { ButtonRow, RowButton } from '../../components/editor/ButtonRow.js';
+import { ItemList } from '../../components/editor/ItemList.js';
+import { StatusCard } from '../../components/editor/StatusCard.js';
+import {
+  ExportButton,
+  PreviewButton,
+  PublishReadyButton,
+  StarterCoursesButton,
+} from '../../components/editor/Tools.js';
+import { usePagedList } from '../../components/editor/usePagedList.js';
+import { Button, IconButton } from '../../components/shared/Button.js';
+import { Screen } from '../../components/shared/Screen.js';
+import { Empty, Failed, Loading } from '../../components/shared/States.js';
+import { Text } from '../../components/shared/Text.js';
+import { editorApi } from '../../store/editor.js';
+import { useT } from '../../utils/i18n.js';
+
+function Tools({ kind, parent, total, navigation, open, reload }) {
+  const t = useT();
+  switch (kind) {
+    case 'tracks':
+      return (
+        <ButtonRow>
+          <RowButton icon="flag" onPress={() => open('reports')}>
+            {t('editor.reports.title')}
+          </RowButton>
+          <RowButton icon="upload" onPress={() => open('import')}>
+            {t('importer.course')}
+          </RowButton>
+          <StarterCoursesButton onAdded={reload} />
+        </ButtonRow>
+      );
+    case 'subjects':
+      return <ExportButton track={parent} />;
+    case 'lessons':
+      return (
+        <>
+          <RowButton icon="upload" onPress={() => open('import', { subjectId: parent.id, subjectTitle: parent.title })}>
+            {t('importer.title')}
+          </RowButton>
+          {total > 0 && <PublishReadyButton subjectId={parent.id} onPublished={reload} />}
+        </>
+      );
+    default:
+      return total > 0 && <PreviewButton lessonId={parent.id} onStarted={() => navigation.navigate('Quiz')} />;
+  }
+}
+
+/** The items of `kind` under one parent, below that parent's own status and tools. */
+export function ListScreen({ navigation, open, kind, parentId }) {
+  const t = useT();
+  const { value, error, reload, pager } = usePagedList(
+    useCallback((page) => editorApi.list(kind, parentId, page), [kind, parentId]),
+  );
+  if (!value) {
+    return (
+      <Screen title={t('home.editor')} onBack={navigation.goBack}>
+        {error ? <Failed error={error} onRetry={reload} /> : <Loading onRetry={reload} />}
+      </Screen>
+    );
+  }
+
+  const { items, total, drafts, lineage } = value;
+  const [parents, parent] = [lineage.slice(0, -1), lineage[lineage.length - 1]];
+  const { child, parent: parentKind } = KINDS[kind];
+  const languageCode = lineage[0]?.languageCode;
+  const tools = <Tools kind={kind} parent={parent} total={total} navigation={navigation} open={open} reload={reload} />;
+  const openItem = ({ id }) => (child ? open('list', { kind: child, parentId: id }) : open('form', { kind, id }));
+  const editParent = () => open('form', { kind: parentKind, id: parentId, languageCode });
+
+  return (
+    <Screen
+      title={parent?.title ?? t('home.editor')}
+      onBack={navigation.goBack}
+      actions={
+        parent && (
+          <IconButton icon="edit" tone="onHeader" label={t(`editor.kinds.${parentKind}.edit`)} onPress={editParent} />
+        )
+      }
+      footer={
+        <Button icon="plus" onPress={() => open('form', { kind, parentId, languageCode })}>
+          {t(`editor.kinds.${kind}.add`)}
+        </Button>
+      }
+    >
+      {parents.length > 0 && (
+        <Text size="small" tone="muted">
+          {parents.map(({ title }) => title).join(' › ')}
+        </Text>
+      )}
+      {parent ? (
+        <StatusCard
+          key={`${total} ${drafts}`}
+          kind={parentKind}
+          item={parent}
+          parents={parents}
+          draftCount={drafts}
+          onChanged={reload}
+          onDeleted={navigation.goBack}
+        >
+          {tools}
+        </StatusCard>
+      ) : (
+        tools
+      )}
+      {total ? (
+        <ItemList kind={kind} items={items} pager={pager} onOpen={openItem} onMoved={reload} />
+      ) : (
+        <Empty title={t(`editor.kinds.${kind}.empty`)} body={t(`editor.kinds.${kind}.emptyHint`)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { MAX_LESSON_QUESTIONS } from '../../../rules/content.js';
+import { KINDS } from '../../../rules/editing.js';
+import { PATIENT, failure } from '../client.js';
+import { fileSender, sendForText } from './transport.js';
+
+export const PAGE_SIZE = 25;
+
+const UPLOAD = { timeout: 10 * 60_000 };
+
+const queryOf = (values) =>
+  Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+
+const pageOf = (page) => ({ offset: page * PAGE_SIZE, limit: PAGE_SIZE });
+
+/** The editors' calls. `clientWith(send?)` makes a `call` as in services/client.js. */
+export function createEditorApi(clientWith) {
+  const call = clientWith();
+  const list = (kind, query) => call('GET', `/editor/${kind}?${queryOf(query)}`);
+  const upload = (path, bytes, query, onProgress) =>
+    clientWith(fileSender(bytes, onProgress))('POST', `/editor/${path}?${queryOf(query)}`, undefined, UPLOAD);
+
+  return {
+    list: (kind, parentId, page) => list(kind, { parentId, ...pageOf(page) }),
+    read: (kind, id) => call('GET', `/${kind}/${id}`),
+    create: (kind, parentId, fields) =>
+      call('POST', `/${kind}`, parentId ? { ...fields, [KINDS[kind].parentKey]: parentId } : fields),
+    update: (kind, id, fields) => call('PATCH', `/${kind}/${id}`, fields),
+    remove: (kind, id) => call('DELETE', `/${kind}/${id}`),
+    /** `action` is `publish`, `unpublish` or `retire`. */
+    changeStatus: (kind, id, action, options) => call('POST', `/${kind}/${id}/${action}`, options),
+    publishReady: (subjectId) => call('POST', `/subjects/${subjectId}/publish-ready`, undefined, PATIENT),
+    addStarterCourses: () => call('POST', '/editor/starter-courses', undefined, PATIENT),
+    listReports: (page) => list('reports', pageOf(page)),
+    resolveReports: (questionId) => call('DELETE', `/questions/${questionId}/reports`),
+    exportTrack: (id) => clientWith(sendForText)('GET', `/tracks/${id}/export`, undefined, PATIENT),
+    previewImport: (bytes, choices) => upload('import/preview', bytes, choices),
+
+    async runImport(bytes, choices, onProgress) {
+      const { result, error } = await upload('import', bytes, choices, onProgress);
+      if (!result) throw failure(error?.code ?? 'offline');
+      return result;
+    },
+
+    /** A lesson as the quiz takes it, with its drafts and without its retired questions. */
+    async readPlayable(lessonId) {
+      const questions = [];
+      for (let offset = 0; ; offset += MAX_LESSON_QUESTIONS) {
+        const { items, total, lineage } = await list('questions', {
+          parentId: lessonId,
+          offset,
+          limit: MAX_LESSON_QUESTIONS,
+        });
+        questions.push(...items.filter(({ status }) => status !== 'retired'));
+        if (offset + items.length < total) continue;
+        const [{ id: trackId, languageCode, nativeName }, , lesson] = lineage;
+        return { ...lesson, trackId, languageCode, nativeName, questions };
+      }
+    },
+  };
+}
