@@ -19,6 +19,14 @@ const UTC_OFFSET = z
 
 const ANSWER = z.object({ questionId: ID, given: GIVEN, isReview: z.boolean().optional(), answeredAt: INSTANT });
 
+// Describing a fault is slow, and a small body can hold 100,000 of them, so the list is cut after the first.
+const answersOf = (answer) =>
+  z.preprocess((list) => {
+    if (!Array.isArray(list)) return list;
+    const faulty = list.findIndex((entry, index) => index === MAX_ANSWERS || !answer.safeParse(entry).success);
+    return faulty < 0 ? list : list.slice(0, faulty + 1);
+  }, z.array(answer).max(MAX_ANSWERS));
+
 const PAYLOADS = {
   attempt: z.object({
     id: ID,
@@ -29,12 +37,12 @@ const PAYLOADS = {
     finishedAt: INSTANT.nullish(),
     utcOffsetMinutes: UTC_OFFSET,
     dailyGoalXp: z.literal(DAILY_GOALS),
-    answers: listOf(ANSWER, MAX_ANSWERS),
+    answers: answersOf(ANSWER),
   }),
   practice: z.object({
     id: ID,
     utcOffsetMinutes: UTC_OFFSET,
-    answers: listOf(ANSWER.extend({ lessonId: ID, revision: REVISION }), MAX_ANSWERS),
+    answers: answersOf(ANSWER.extend({ lessonId: ID, revision: REVISION })),
   }),
   wallet: z.object({ action: z.literal('refill'), at: INSTANT }),
   profile: PROFILE_CHANGES,

@@ -45,6 +45,8 @@ test('a bad item is rejected alone, and is judged afresh when it comes again', a
     [syncItem('profile', { displayName: 'x' }), 'invalid_input'],
     [syncItem('report', { questionId: 'none', reason: 'typo' }), 'unknown_question'],
     [syncItem('wallets', { diamonds: 500 }), 'invalid_input'],
+    [attempt({ answers: [answers[0], {}, answers[1]] }), 'invalid_input'],
+    [attempt({ answers: Array(401).fill({ ...answers[0], isReview: true }) }), 'invalid_input'],
     [null, 'invalid_input'],
     [attempt(), 'applied'],
   ];
