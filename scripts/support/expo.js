@@ -4,11 +4,19 @@ import { createRequire } from 'node:module';
 
 const CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
+// Headless keeps Expo from downloading its debugger and from broadcasting on the network. Its QR code and keys remain.
+const SELF_CONTAINED = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_WEB_SETUP: '0',
+};
+
 /** Starts Expo's command line on this terminal, with no account, no telemetry and no need of the internet. */
 export const startExpo = (args, env) =>
   spawn(process.execPath, [CLI, ...args], {
     stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env, ...env },
+    env: { ...SELF_CONTAINED, ...process.env, ...env },
   });
 
 export async function runExpo(args, env) {
