@@ -1,0 +1,13 @@
+const UNCOMPILED = 'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|i18n-js|make-plural';
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/nativeModules.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/node_modules/@react-native/babel-preset/'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
