@@ -7,6 +7,13 @@ const projectFor = (platform) => ({
   testMatch: ['**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/nativeModules.js'],
   resolver: 'react-native-worklets/jest/resolver',
+  // Jest runs CommonJS, in which import() has to become require().
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/node_modules/@react-native/babel-preset/'],
 });
 

@@ -8,7 +8,7 @@ import { createStandIn } from './standIn.js';
 
 export const CREDENTIALS = { email: 'mina@example.com', password: 'correct horse' };
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 8_000 });
 
 export const wait = (milliseconds) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
 
