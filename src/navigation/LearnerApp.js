@@ -1,6 +1,9 @@
 import 'react-native-gesture-handler';
 import { useEffect, useMemo, useState } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bring in the whole library for them.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme.js';
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme.js';
 
 import { needsOnboarding } from '../../rules/account.js';
 import { Icon } from '../components/shared/Icon.js';
