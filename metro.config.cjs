@@ -8,4 +8,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, isOurs ? name.replace(/\.js$/, '') : name, platform);
 };
 
+// The server's address is compiled into the app, and Metro's cache would otherwise keep the one from an earlier build.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
 module.exports = config;
