@@ -31,8 +31,11 @@ async function makeChannel(name) {
   await setNotificationChannelAsync(ID, { name, importance: AndroidImportance.DEFAULT });
 }
 
-/** `{ granted, canAskAgain }` */
-export const readPermission = () => notifications().getPermissionsAsync();
+/** Reads `status`, since Android's `granted` stays true when the app's notifications are switched off as a whole. */
+export async function readPermission() {
+  const { status, granted, canAskAgain } = await notifications().getPermissionsAsync();
+  return { isAllowed: status === 'granted', canAsk: canAskAgain && !granted };
+}
 
 export async function askPermission(channelName) {
   await makeChannel(channelName);

@@ -12,6 +12,7 @@ export function playSound(url, onEnd) {
   player.play();
   return () => {
     listener.remove();
+    player.pause();
     player.remove();
     player.release();
   };

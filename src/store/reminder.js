@@ -22,7 +22,7 @@ const wishOf = ({ profile, days }) => ({ time: profile.reminderTime, isDoneToday
 
 async function apply() {
   const wish = isKept && wishOf(useWallet.getState());
-  const isBlocked = Boolean(wish.time) && !(await readPermission()).granted;
+  const isBlocked = Boolean(wish.time) && !(await readPermission()).isAllowed;
   useReminder.setState({ isBlocked });
   if (wish.time && !isBlocked) {
     await storage.keep(KEY, true);
@@ -65,7 +65,7 @@ export async function setReminderTime(time) {
 
 /** Asks while the system still lets the app ask, and after that opens its settings. */
 export async function unblockReminder() {
-  if ((await readPermission()).canAskAgain) await askPermission(t('reminder.title'));
+  if ((await readPermission()).canAsk) await askPermission(t('reminder.title'));
   else await Linking.openSettings();
   await refresh();
 }

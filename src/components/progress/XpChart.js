@@ -62,11 +62,11 @@ export function XpChart({ length, today, days, goal }) {
           {isWeek
             ? bars.map(({ date, xp }) => (
                 <View key={date} style={styles.caption}>
-                  <Text size="small" bold centered>
+                  <Text size="small" bold centered style={styles.figure}>
                     {digits(xp)}
                   </Text>
                   <Text size="small" tone="muted" centered>
-                    {weekdayOf(date, 'home.weekdays')}
+                    {weekdayOf(date, 'progress.weekdays')}
                   </Text>
                 </View>
               ))
@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: 28, minHeight: 3, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
   goal: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
   caption: { flex: 1 },
+  // Three digits at a large text size are wider than a bar, and must not break in two.
+  figure: { marginHorizontal: -12 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   key: { width: 18, height: 2 },
   shrink: { flexShrink: 1 },
