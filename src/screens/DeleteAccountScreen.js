@@ -4,7 +4,6 @@ import { CredentialsForm } from '../components/account/CredentialsForm.js';
 import { Button } from '../components/shared/Button.js';
 import { Card } from '../components/shared/Card.js';
 import { ErrorText, Field } from '../components/shared/Field.js';
-import { IconLine } from '../components/shared/Inline.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Text } from '../components/shared/Text.js';
 import { useAction } from '../components/shared/useAction.js';
@@ -48,9 +47,9 @@ export function DeleteAccountScreen({ navigation }) {
   return (
     <Screen title={t('data.delete')} onBack={navigation.goBack}>
       <Card>
-        <IconLine icon="alert" tone="wrong" size="body" bold>
+        <Text heading={2} size="large" bold tone="wrong">
           {t('deletion.final')}
-        </IconLine>
+        </Text>
         <Text>{t('deletion.what')}</Text>
       </Card>
       {token ? (
