@@ -8,7 +8,6 @@ import { SINGLE, courseOf } from '../../__tests__/courses.js';
 import { centre } from '../../__tests__/notifications.js';
 import { check, choose, findButton, openApp, relaunch, startLesson, tap } from '../../__tests__/phone.js';
 
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({ open: jest.fn() }));
 jest.mock(
   'expo-notifications/build/NotificationScheduler',
   () => require('../../__tests__/notifications.js').scheduler,
