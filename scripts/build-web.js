@@ -31,16 +31,18 @@ function hashOfSources() {
 }
 
 async function buildInto(folder) {
-  const [, { deferSharedCode }, { trimFonts }, { addServiceWorker }, { addTwins }] = await Promise.all([
-    runExpo(['export', '--platform', 'web', '--output-dir', folder]),
-    import('./web/shared-code.js'),
-    import('./web/fonts.js'),
-    import('./web/service-worker.js'),
-    import('./web/twins.js'),
-  ]);
+  const [, { deferSharedCode }, { trimFonts }, { addServiceWorker }, { deferSharedChunk }, { addTwins }] =
+    await Promise.all([
+      runExpo(['export', '--platform', 'web', '--output-dir', folder]),
+      import('./web/shared-code.js'),
+      import('./web/fonts.js'),
+      import('./web/service-worker.js'),
+      import('./web/shared-chunk.js'),
+      import('./web/twins.js'),
+    ]);
   rmSync(join(folder, 'metadata.json'));
   deferSharedCode(folder);
-  await trimFonts(folder);
+  await Promise.all([trimFonts(folder), deferSharedChunk(folder)]);
   await Promise.all([addTwins(filesIn(folder), folder, OUTPUT), addServiceWorker(folder)]);
   await addTwins([join(folder, 'sw.js')], folder, OUTPUT);
 }

@@ -1,4 +1,5 @@
 import { failure } from '../../services/client.js';
+import { loadSharedCode } from '../../services/sharedCode.js';
 import { useT } from '../../utils/i18n.js';
 import { Screen } from './Screen.js';
 import { Failed, Loading } from './States.js';
@@ -8,7 +9,9 @@ import { useLoaded } from './useAction.js';
 export function onDemand(importModule, name) {
   let Loaded = null;
   const load = async () => {
-    const module = await importModule().catch((cause) => Promise.reject(failure('offline', { cause })));
+    const module = await loadSharedCode()
+      .then(importModule)
+      .catch((cause) => Promise.reject(failure('offline', { cause })));
     Loaded = module[name];
   };
   return function OnDemand(props) {
