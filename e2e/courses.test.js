@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DIFFICULTIES } from '../rules/content.js';
+import { see, tap } from './support/page.js';
+import { playQuestions, startNextLesson } from './support/play.js';
+import { useWorld } from './support/world.js';
+
+const world = useWorld({ courses: true });
+
+async function starterTrack(languageCode) {
+  const reader = await world.newAccount();
+  const { id } = (await reader.get('/tracks')).body.tracks.find((track) => track.languageCode === languageCode);
+  return (await reader.get(`/catalogue?tracks=${id}`)).body.tracks[0];
+}
+
+for (const languageCode of ['en', 'ja', 'ar', 'fr', 'de', 'es']) {
+  test(`the ${languageCode} track has every difficulty in every subject, and is played with taps and a Latin keyboard`, async (t) => {
+    const track = await starterTrack(languageCode);
+    for (const { title, lessons } of track.subjects) {
+      assert.deepEqual([...new Set(lessons.map(({ difficulty }) => difficulty))], DIFFICULTIES, title);
+    }
+    const page = await world.openPhone(t, { account: await world.newAccount({ trackIds: [track.id] }) });
+    await startNextLesson(page);
+    await playQuestions(page, track.subjects[0].lessons[0].questions);
+    await see(page, 'Perfect!');
+  });
+}
+
+test('each followed track has its own Continue, and dropping one loses no progress', async (t) => {
+  const [french, german] = [await starterTrack('fr'), await starterTrack('de')];
+  const page = await world.openPhone(t, { account: await world.newAccount({ trackIds: [french.id, german.id] }) });
+  await tap(page, 'Continue German');
+  await tap(page, 'Start');
+  await playQuestions(page, german.subjects[0].lessons[0].questions);
+  await tap(page, 'Back');
+  await see(page, '4% complete');
+  for (const state of ['hidden', 'visible']) {
+    await tap(page, 'Add or drop tracks');
+    await page.getByRole('checkbox', { name: /^German/ }).click();
+    await tap(page, 'Done');
+    await page.getByText('4% complete').waitFor({ state });
+  }
+});

@@ -1,0 +1,195 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { seedTrack, setWallet } from '../server/__tests__/content.js';
+import { SINGLE, TRUE_FALSE, TYPED, courseOf } from '../src/__tests__/courses.js';
+import { openCourse, publishCourse, storedKeys, waitForLessons, walletFields } from './support/content.js';
+import { button, eventually, see, seeLabel, tap } from './support/page.js';
+import { check, goOn, playQuestions, startNextLesson } from './support/play.js';
+import { useWorld } from './support/world.js';
+
+const world = useWorld();
+
+const QUESTIONS = [SINGLE, TRUE_FALSE, TYPED];
+const COURSE = courseOf([QUESTIONS, QUESTIONS]);
+const PASSWORD = 'correct horse';
+
+async function finishLesson(page, options) {
+  await startNextLesson(page);
+  await playQuestions(page, QUESTIONS, options);
+  await see(page, /right first time$/);
+  await tap(page, 'Back');
+}
+
+/** An account with a password, which follows a new copy of the course. */
+async function signUp(email) {
+  const { track } = await publishCourse(world, COURSE);
+  const { token } = (await world.server.guest.post('/auth/signup', { email, password: PASSWORD })).body;
+  const client = world.server.clientFor(token);
+  const { body: profile } = await client.patch('/profile', { displayName: 'Mina', followedTrackIds: [track.id] });
+  return { ...client, token, profile, email };
+}
+
+async function signIn(page, email) {
+  await tap(page, 'I already have an account');
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tap(page, 'Sign in');
+}
+
+test('Welcome shows a refusal, says when it is offline, and keeps what was typed', async (t) => {
+  const page = await world.openPhone(t);
+  await signIn(page, 'nobody@example.com');
+  await see(page, 'Wrong e-mail or password');
+  await page.context().setOffline(true);
+  await tap(page, 'Sign in');
+  await see(page, 'Offline — try later');
+  assert.equal(await page.getByLabel('E-mail').inputValue(), 'nobody@example.com');
+});
+
+test('a call that hangs shows a spinner, and then Retry', async (t) => {
+  const page = await world.openPhone(t);
+  await page.clock.install();
+  await page.route('**/auth/signin', () => {});
+  await signIn(page, 'nobody@example.com');
+  await page.locator('[aria-busy=true]').waitFor();
+  await page.clock.runFor(10_000);
+  await button(page, 'Retry').waitFor();
+});
+
+test('a new phone gets the unlocks, best score, daily XP and streak', async (t) => {
+  const account = await signUp('new.phone@example.com');
+  await finishLesson(await world.openPhone(t, { account }));
+  await eventually(() => walletFields(account, 'xpTotal'), { xpTotal: 15 });
+
+  const page = await world.openPhone(t);
+  await signIn(page, account.email);
+  await seeLabel(page, 'Streak: 1');
+  await see(page, '15 of 20 XP');
+  await tap(page, /^German/);
+  await button(page, /^Lesson 1.*Passed · Best 100%/).waitFor();
+  await button(page, /^Lesson 2.*Open$/).waitFor();
+});
+
+test('signing out with an unsent lesson warns first, and the next account has none of it', async (t) => {
+  const [first, second] = [await signUp('first@example.com'), await signUp('second@example.com')];
+  const page = await world.openPhone(t, { account: first });
+  await waitForLessons(page, 2);
+  await page.context().setOffline(true);
+  await finishLesson(page);
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await see(page, '1 item has not been uploaded. If you sign out now, it is lost.');
+  await tap(page, 'Sign out anyway');
+  await button(page, 'Create account').waitFor();
+  assert.deepEqual(
+    (await storedKeys(page)).filter((key) => key.includes(first.profile.id)),
+    [],
+  );
+
+  await page.context().setOffline(false);
+  await signIn(page, second.email);
+  await see(page, '0 of 20 XP');
+  assert.deepEqual(await walletFields(second, 'xpTotal'), { xpTotal: 0 });
+});
+
+test('with an ended sign-in the learner plays on, and the lesson uploads after "Sign in to sync"', async (t) => {
+  const account = await signUp('expired@example.com');
+  const page = await world.openPhone(t, { account });
+  await waitForLessons(page, 2);
+  await account.post('/auth/signout');
+  await finishLesson(page);
+  await see(page, '1 waiting to upload');
+  await tap(page, 'Sign in to sync');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await tap(page, 'Sign in');
+  const { token } = (await world.server.guest.post('/auth/signin', { email: account.email, password: PASSWORD })).body;
+  await eventually(() => walletFields(world.server.clientFor(token), 'xpTotal'), { xpTotal: 15 });
+  await see(page, '15 of 20 XP');
+});
+
+test('two phones that played offline and spent the same Diamonds end with the wallet of the server', async (t) => {
+  const wallet = { diamonds: 50, hearts: 2, heartsUpdatedAt: Date.now() };
+  const { page: first, account } = await openCourse(t, world, COURSE, {
+    prepare: ({ id }) => setWallet(world.server.database, id, wallet),
+  });
+  const second = await world.openPhone(t, { account });
+  await waitForLessons(second, 2);
+  for (const page of [first, second]) {
+    await seeLabel(page, 'Diamonds: 50');
+    await page.context().setOffline(true);
+    await tap(page, /^Hearts: 2/);
+    await tap(page, 'Refill Hearts');
+    await finishLesson(page);
+    await see(page, '2 waiting to upload');
+  }
+  await first.context().setOffline(false);
+  await eventually(() => walletFields(account, 'xpTotal'), { xpTotal: 15 });
+  await second.context().setOffline(false);
+  await see(second, 'A refill was refused and cost you nothing: Not enough Diamonds');
+  assert.deepEqual(await walletFields(account, 'xpTotal', 'diamonds'), { xpTotal: 30, diamonds: 14 });
+  await first.reload();
+  for (const page of [first, second]) {
+    await seeLabel(page, 'Diamonds: 14');
+    await see(page, 'Goal reached: 30 of 20 XP');
+  }
+});
+
+test('two tabs share one queue and one quiz, and each lesson is paid once', async (t) => {
+  const { page: first, account } = await openCourse(t, world, COURSE);
+  const second = await first.context().newPage();
+  await startNextLesson(first);
+  await second.goto(world.url);
+  await see(second, SINGLE.prompt);
+  await first.context().setOffline(true);
+  await check(first, SINGLE);
+  await goOn(first);
+
+  await second.getByRole('radio').first().click();
+  await tap(second, 'Check');
+  await see(second, 'This quiz went on in another tab');
+  await playQuestions(second, [TRUE_FALSE, TYPED]);
+  await see(second, '15 XP');
+  await first.getByRole('radio').first().click();
+  await tap(first, 'Check');
+  await see(first, '1 waiting to upload');
+  await finishLesson(first);
+  await tap(second, 'Back');
+  await see(second, '2 waiting to upload');
+
+  await first.context().setOffline(false);
+  await eventually(() => walletFields(account, 'xpTotal', 'hearts'), { xpTotal: 30, hearts: 5 });
+  await eventually(async () => (await storedKeys(first)).filter((key) => key.includes(':pending:')), []);
+  for (const page of [first, second]) await see(page, 'Goal reached: 30 of 20 XP');
+});
+
+test('a 10,000-question track shows its download, can be started at once, and then plays offline', async (t) => {
+  const track = await seedTrack(world.server.database, { lessons: 1000, questions: 10 });
+  const account = await world.newAccount({ trackIds: [track.id] });
+  const page = await world.openPhone(t, { account, path: '/health' });
+  const { promise: isReleased, resolve: release } = withResolvers();
+  let batches = 0;
+  await page.route('**/catalogue/lessons', async (route) => {
+    if (batches++) await isReleased;
+    await route.continue();
+  });
+  await page.goto(world.url);
+  await see(page, 'Saving lessons for offline: 5 of 1000');
+  await startNextLesson(page);
+  await check(page, track.lessons[0].questions[0]);
+
+  release();
+  await waitForLessons(page, 1000);
+  await page.context().setOffline(true);
+  await tap(page, 'Quit');
+  await page.getByRole('dialog').getByRole('button', { name: 'Quit' }).click();
+  await tap(page, /^Practice/);
+  await see(page, '10000 questions match');
+  await tap(page, 'Start practice');
+  await see(page, /^A train covers/);
+});
+
+function withResolvers() {
+  let resolve;
+  return { promise: new Promise((done) => (resolve = done)), resolve };
+}
