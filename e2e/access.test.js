@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { setWallet } from '../server/__tests__/content.js';
 import { MATCH, SINGLE, TRUE_FALSE, TYPED, courseOf } from '../src/__tests__/courses.js';
 import { bn } from '../src/utils/locales/bn/index.js';
 import { en } from '../src/utils/locales/en/index.js';
-import { openCourse, publishCourse } from './support/content.js';
+import { openCourse, publishCourse, withWallet } from './support/content.js';
 import { assertAccessible, button, see, tap } from './support/page.js';
 import { check, enterAnswer, goOn, playQuestions, startNextLesson } from './support/play.js';
 import { useWorld } from './support/world.js';
@@ -81,8 +80,7 @@ for (const [locale, words] of [
   });
 
   test(`Out of Hearts, Practice and the followed tracks pass axe in both themes (${locale})`, async (t) => {
-    const prepare = ({ id }) => setWallet(world.server.database, id, { hearts: 1, heartsUpdatedAt: Date.now() });
-    const { page } = await openCourse(t, world, COURSE, { locale, prepare });
+    const { page } = await openCourse(t, world, COURSE, { locale, ...withWallet(world, { hearts: 1 }) });
     await startNextLesson(page);
     await check(page, SINGLE, { isWrong: true });
     await goOn(page);

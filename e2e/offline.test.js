@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { seedTrack, setWallet } from '../server/__tests__/content.js';
+import { seedTrack } from '../server/__tests__/content.js';
 import { SINGLE, TRUE_FALSE, TYPED, courseOf } from '../src/__tests__/courses.js';
-import { openCourse, publishCourse, storedKeys, waitForLessons, walletFields } from './support/content.js';
+import { openCourse, publishCourse, storedKeys, waitForLessons, walletFields, withWallet } from './support/content.js';
 import { button, eventually, see, seeLabel, tap } from './support/page.js';
 import { check, goOn, playQuestions, startNextLesson } from './support/play.js';
 import { useWorld } from './support/world.js';
@@ -109,10 +109,7 @@ test('with an ended sign-in the learner plays on, and the lesson uploads after "
 });
 
 test('two phones that played offline and spent the same Diamonds end with the wallet of the server', async (t) => {
-  const wallet = { diamonds: 50, hearts: 2, heartsUpdatedAt: Date.now() };
-  const { page: first, account } = await openCourse(t, world, COURSE, {
-    prepare: ({ id }) => setWallet(world.server.database, id, wallet),
-  });
+  const { page: first, account } = await openCourse(t, world, COURSE, withWallet(world, { diamonds: 50, hearts: 2 }));
   const second = await world.openPhone(t, { account });
   await waitForLessons(second, 2);
   for (const page of [first, second]) {

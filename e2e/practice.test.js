@@ -3,9 +3,8 @@ import { test } from 'node:test';
 
 import { DIFFICULTIES } from '../rules/content.js';
 import { DAY } from '../rules/time.js';
-import { setWallet } from '../server/__tests__/content.js';
 import { courseOf } from '../src/__tests__/courses.js';
-import { openCourse, waitForLessons, walletFields } from './support/content.js';
+import { openCourse, waitForLessons, walletFields, withWallet } from './support/content.js';
 import { button, eventually, isShown, see, tap } from './support/page.js';
 import { check, goOn, playQuestions, startNextLesson } from './support/play.js';
 import { useWorld } from './support/world.js';
@@ -43,9 +42,7 @@ test('a new learner reaches an Expert question in three taps from Home', async (
 });
 
 test('with no Hearts and no network a learner practises their mistakes, and the wallet is unchanged', async (t) => {
-  const { page, account } = await openCourse(t, world, levelled(3), {
-    prepare: ({ id }) => setWallet(world.server.database, id, { hearts: 2, heartsUpdatedAt: Date.now() }),
-  });
+  const { page, account } = await openCourse(t, world, levelled(3), withWallet(world, { hearts: 2 }));
   await startNextLesson(page);
   for (let missed = 0; missed < 2; missed++) {
     await check(page, ANY, { isWrong: true });

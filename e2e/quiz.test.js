@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { setWallet } from '../server/__tests__/content.js';
 import { MATCH, SINGLE, TRUE_FALSE, TYPED, courseOf } from '../src/__tests__/courses.js';
-import { openCourse, walletFields } from './support/content.js';
+import { openCourse, walletFields, withWallet } from './support/content.js';
 import { button, eventually, isShown, see, seeLabel, tap } from './support/page.js';
 import { check, enterAnswer, goOn, playQuestions, startNextLesson } from './support/play.js';
 import { useWorld } from './support/world.js';
@@ -17,10 +16,6 @@ async function startLesson(t, questions = QUESTIONS, options) {
   await startNextLesson(opened.page);
   return opened;
 }
-
-const withWallet = (wallet) => ({
-  prepare: ({ id }) => setWallet(world.server.database, id, { heartsUpdatedAt: Date.now(), ...wallet }),
-});
 
 /** Taps the main button `times` times, `gap` milliseconds apart by the page's own clock. */
 const tapRepeatedly = async (page, name, times, gap) =>
@@ -128,7 +123,7 @@ test('a verdict and a result never wait for the network', async (t) => {
 });
 
 test('a tap on the Hearts refills them without leaving the quiz, and the server agrees', async (t) => {
-  const { page, account } = await startLesson(t, QUESTIONS, withWallet({ diamonds: 50 }));
+  const { page, account } = await startLesson(t, QUESTIONS, withWallet(world, { diamonds: 50 }));
   await check(page, SINGLE, { isWrong: true });
   await tap(page, 'Hearts: 4');
   await tap(page, 'Refill Hearts');
@@ -139,7 +134,7 @@ test('a tap on the Hearts refills them without leaving the quiz, and the server 
 });
 
 test('a refill on Out of Hearts restarts the lesson', async (t) => {
-  const { page, account } = await startLesson(t, QUESTIONS, withWallet({ hearts: 1, diamonds: 50 }));
+  const { page, account } = await startLesson(t, QUESTIONS, withWallet(world, { hearts: 1, diamonds: 50 }));
   await playQuestions(page, [SINGLE]);
   await check(page, TRUE_FALSE, { isWrong: true });
   await goOn(page);
@@ -150,7 +145,7 @@ test('a refill on Out of Hearts restarts the lesson', async (t) => {
 });
 
 test('a Heart returns when its countdown ends', async (t) => {
-  const { page } = await openCourse(t, world, courseOf([QUESTIONS]), withWallet({ hearts: 0 }));
+  const { page } = await openCourse(t, world, courseOf([QUESTIONS]), withWallet(world, { hearts: 0 }));
   await tap(page, 'Continue');
   assert.ok(await button(page, 'Start').isDisabled());
   await page.clock.setFixedTime(Date.now() + 30 * 60_000);

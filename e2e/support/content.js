@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { MAX_HEARTS } from '../../rules/hearts.js';
+import { toIso } from '../../rules/time.js';
+import { attemptItem, setWallet, sync } from '../../server/__tests__/content.js';
 import { eventually } from './page.js';
 
 const CHILDREN = { tracks: 'subjects', subjects: 'lessons', lessons: 'questions' };
@@ -33,6 +36,20 @@ export async function openCourse(t, world, course, { prepare, ...options } = {})
   await waitForLessons(page, published.lessons.length);
   return { ...published, account, page };
 }
+
+/**
+ * Options for `openCourse` that start the learner with these wallet fields. The server works Hearts out from facts, so
+ * they are lost in an uploaded attempt, by review answers, which leave the review schedule alone.
+ */
+export const withWallet = (world, { hearts = MAX_HEARTS, ...fields }) => ({
+  async prepare(account, { lessons: [lesson] }) {
+    const now = Date.now();
+    const loss = { questionId: lesson.questions[0].id, given: 5, isReview: true, answeredAt: toIso(now) };
+    const answers = Array(MAX_HEARTS - hearts).fill(loss);
+    if (answers.length) await sync(account, attemptItem(lesson, now, { state: 'abandoned', answers }));
+    await setWallet(world.server.database, account.id, { diamonds: 0, ...fields });
+  },
+});
 
 /** The keys in the page's storage. */
 export const storedKeys = (page) =>
