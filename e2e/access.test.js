@@ -50,7 +50,7 @@ for (const [locale, words] of [
 
   test(`a lesson passes axe from Home to its result, in both themes (${locale})`, async (t) => {
     const { page } = await openCourse(t, world, COURSE, { locale, voices: ['de-DE'] });
-    await tap(page, /^German/);
+    await tap(page, /^German Deutsch/);
     await inspect(page, 'Track');
     await tap(page, /^Lesson 1/);
     await see(page, 'masculine');

@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid light-dark(#1f7575, #3ecccc);
+        box-shadow: 0 0 0 4px light-dark(#ffffff, #0d1c1c);
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0d1c1c;

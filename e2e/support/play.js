@@ -64,11 +64,8 @@ export async function enterAnswer(page, question, { isWrong = false } = {}) {
   if (type === 'truefalse') return cards.nth(correct === isWrong ? 1 : 0).click();
   if (type === 'single') return tapShowing(cards, options[(correct + isWrong) % options.length], { skip: 1 });
   for (const [index, left] of options.entries()) {
-    await tapShowing(page.locator('[data-testid=match-left]:not([aria-label])'), left);
-    await tapShowing(
-      page.locator('[data-testid=match-right]:not([aria-label])'),
-      correct[(index + isWrong) % options.length],
-    );
+    await tapShowing(page.getByTestId('match-left'), left);
+    await tapShowing(page.getByTestId('match-right'), correct[(index + isWrong) % options.length]);
   }
 }
 

@@ -17,7 +17,7 @@ export const textLength = (points) => (IS_WEB ? `${points / 16}rem` : points);
 function faceOf(script, isBold, language) {
   const inter = isBold ? 'Inter_700Bold' : 'Inter_400Regular';
   const fontWeight = isBold ? '700' : '400';
-  if (IS_WEB) return { fontFamily: `${inter}, system-ui, sans-serif`, fontWeight };
+  if (IS_WEB) return { fontFamily: `${inter}, "Noto Sans Bengali", system-ui, sans-serif`, fontWeight };
   if (script === 'latin') return { fontFamily: inter, fontWeight: '400' };
   const system = language === 'ja' ? 'Hiragino Sans' : 'System';
   return { fontFamily: Platform.OS === 'ios' ? system : 'sans-serif', fontWeight };
@@ -33,8 +33,12 @@ export function fontOf({ points, script = 'latin', isBold = false, language }) {
   };
 }
 
-/** The line height that holds the tallest of `scripts`, with room for furigana if there are any. */
+/**
+ * The style that lets a paragraph hold the tallest of `scripts`, and furigana if it has any. A phone gives all its lines
+ * one height, while a browser makes room line by line and needs nothing.
+ */
 export function leadingOf(points, scripts, hasFurigana) {
+  if (IS_WEB) return null;
   const heights = scripts.map((script) => METRICS[script].scale * METRICS[script].leading);
-  return textLength(Math.round(points * Math.max(METRICS.latin.leading, ...heights, hasFurigana ? 2.3 : 0)));
+  return { lineHeight: Math.round(points * Math.max(METRICS.latin.leading, ...heights, hasFurigana ? 2.3 : 0)) };
 }

@@ -23,15 +23,20 @@ export function Stat({ icon, iconTone = icon, name, count, caption, onPress }) {
       {...(onPress ? { onPress } : { role: 'img' })}
       style={[styles.stat, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
+      <Text size="small" tone="muted" centered>
+        {name}
+      </Text>
       <Inline centered style={styles.figure}>
         <Icon name={icon} tone={iconTone} />
         <Text size="large" bold>
           {digits(count)}
         </Text>
       </Inline>
-      <Text size="small" tone="muted" centered>
-        {caption ?? name}
-      </Text>
+      {caption && (
+        <Text size="small" tone="muted" centered>
+          {caption}
+        </Text>
+      )}
     </Frame>
   );
 }
@@ -59,6 +64,6 @@ export function WalletRow({ onHeartsPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  stat: { flexGrow: 1, minWidth: '30%', padding: 8, justifyContent: 'center', borderWidth: 1, borderRadius: RADIUS },
+  stat: { flexGrow: 1, minWidth: '30%', padding: 8, borderWidth: 1, borderRadius: RADIUS },
   figure: { columnGap: 6 },
 });

@@ -25,7 +25,10 @@ export const AnswerCard = memo(function AnswerCard({ text, value, place, languag
       onPress={() => onChoose(value)}
       style={[
         styles.card,
-        { backgroundColor: icon ? colors[`${mark}Tint`] : unmarked, borderColor: accent || unmarked },
+        {
+          backgroundColor: icon ? colors[`${mark}Tint`] : unmarked,
+          borderColor: accent || (mark ? colors.primaryTint : unmarked),
+        },
       ]}
     >
       <View style={[styles.letter, { backgroundColor: accent || (mark ? colors.page : colors.card) }]}>

@@ -54,34 +54,28 @@ export function HeartsCounter({ onPress }) {
   }, [hearts, fall, swell]);
 
   return (
-    <Touchable
-      aria-label={t('wallet.stat', { name: t('wallet.hearts'), count: hearts })}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <View style={[styles.pill, { backgroundColor: colors.card }]}>
+    <View style={[styles.pill, { backgroundColor: colors.card }]}>
+      <Touchable
+        aria-label={t('wallet.stat', { name: t('wallet.hearts'), count: hearts })}
+        onPress={onPress}
+        style={styles.target}
+      >
         <Animated.View style={swelling}>
           <Icon name="heart" tone={hearts ? 'heart' : 'outline'} />
           <Half name="heartLeft" side={-1} fall={fall} />
           <Half name="heartRight" side={1} fall={fall} />
         </Animated.View>
         <Text bold>{digits(hearts)}</Text>
-        <Countdown />
-      </View>
-    </Touchable>
+      </Touchable>
+      <Countdown />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 10,
-    paddingVertical: 5,
-    borderRadius: 99,
-  },
+  pill: { flexDirection: 'row', alignItems: 'center', borderRadius: 99 },
+  // The target is a thumb high, and so stands a little proud of the pill.
+  target: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 10, marginVertical: -6 },
   half: { position: 'absolute' },
-  countdown: { fontVariant: ['tabular-nums'] },
+  countdown: { marginLeft: -4, marginRight: 10, fontVariant: ['tabular-nums'] },
 });

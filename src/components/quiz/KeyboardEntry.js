@@ -82,7 +82,7 @@ export function KeyboardEntry({ question, letters, kana, languageCode, given, on
           {question.exact && (
             <Tile
               text={isCapital ? 'a' : 'A'}
-              aria-label={t('entry.capitals')}
+              aria-label={`A: ${t('entry.capitals')}`}
               onPress={() => setCapital(!isCapital)}
             />
           )}

@@ -78,7 +78,7 @@ export function MatchEntry({ question, languageCode, random, given, verdict, onC
     const otherSide = side === 'left' ? 'right' : 'left';
     return (
       <MatchTile
-        testID={`match-${side}`}
+        testID={link ? undefined : `match-${side}`}
         text={textOf(side, row)}
         languageCode={languageCode}
         link={link && { row: link.left, partner: textOf(otherSide, link[otherSide]), mark: markOf(link) }}

@@ -5,6 +5,7 @@ import { useT } from '../../utils/i18n.js';
 import { RADIUS, useColors } from '../../utils/theme.js';
 import { ContentText } from '../shared/ContentText.js';
 import { Icon } from '../shared/Icon.js';
+import { SpokenOnly } from '../shared/SpokenOnly.js';
 import { Touchable } from '../shared/Touchable.js';
 import { MARK_ICONS } from './AnswerCard.js';
 
@@ -13,7 +14,7 @@ export function MatchTile({ text, languageCode, link, isSelected, ...props }) {
   const t = useT();
   const colors = useColors();
   const mark = link?.mark;
-  const pairing = link && t('entry.pairedWith', { text: plainText(text), other: plainText(link.partner) });
+  const pairing = link && t('entry.pairedWith', { other: plainText(link.partner) });
   const unmarked = link ? colors.pastels[link.row] : colors[isSelected ? 'primaryTint' : 'card'];
   const paint = {
     backgroundColor: mark ? colors[`${mark}Tint`] : unmarked,
@@ -21,7 +22,6 @@ export function MatchTile({ text, languageCode, link, isSelected, ...props }) {
   };
   return (
     <Touchable
-      aria-label={link ? [pairing, mark && t(`quiz.${mark}`)].filter(Boolean).join(': ') : undefined}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       {...props}
@@ -30,6 +30,7 @@ export function MatchTile({ text, languageCode, link, isSelected, ...props }) {
       <ContentText bold centered languageCode={languageCode} targetSize={text.length < 16 ? 'large' : 'body'}>
         {text}
       </ContentText>
+      {link && <SpokenOnly>{mark ? `${pairing}: ${t(`quiz.${mark}`)}` : pairing}</SpokenOnly>}
       {mark && (
         <View style={[styles.mark, { backgroundColor: colors[mark] }]}>
           <Icon name={MARK_ICONS[mark]} size={14} tone="onPrimary" />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lettersOf } from '../../../rules/letters.js';
-import { plainText } from '../../../rules/markup.js';
 import { directionOf } from '../../../rules/scripts.js';
 import { isBuiltByWord, joinTiles } from '../../../rules/tiles.js';
 import { useT } from '../../utils/i18n.js';
@@ -47,7 +46,6 @@ export function TileEntry({ question, tiles, languageCode, given, onChange }) {
               key={index}
               text={tiles[index]}
               languageCode={languageCode}
-              aria-label={t('entry.removeTile', { text: plainText(tiles[index]) })}
               onPress={() => place(placed.filter((other) => other !== index))}
             />
           ))}

@@ -16,7 +16,8 @@ const isSpoken = (answer, nativeName) => scriptOf(answer) !== 'latin' || scriptO
 
 function AnswerBox({ mark, label, stretches, languageCode, children }) {
   const colors = useColors();
-  const differing = { style: [styles.differs, { color: colors[mark] }], isBold: true };
+  // Only the colours change, since a change of font would part letters that should join.
+  const differing = { style: { color: colors.onPrimary, backgroundColor: colors[mark] } };
   const pieces = stretches.map(({ text, differs }) => ({ text, ...(differs && differing) }));
   return (
     <View style={[styles.box, { backgroundColor: colors[`${mark}Tint`], borderColor: colors[mark] }]}>
@@ -32,7 +33,7 @@ function AnswerBox({ mark, label, stretches, languageCode, children }) {
   );
 }
 
-/** A checked typed answer. A near miss is set over the right answer, with the letters that differ underlined. */
+/** A checked typed answer. A near miss is set over the right answer, with the letters that differ highlighted. */
 export function TypedVerdict({ question, verdict: { given, isCorrect }, languageCode, nativeName }) {
   const t = useT();
   const comparison = !isCorrect && given ? compareTyped(question, given) : null;
@@ -78,5 +79,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   text: { flex: 1 },
-  differs: { textDecorationLine: 'underline' },
 });

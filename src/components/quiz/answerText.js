@@ -13,7 +13,9 @@ function answerText(question, answer, given) {
       return answer;
     default:
       return question.options
-        .flatMap((left, index) => (isRightPair(question, index, given?.[index]) ? [] : `${left} = ${answer[index]}`))
+        .flatMap((left, index) =>
+          isRightPair(question, index, given?.[index]) ? [] : `${left} ↔\ufe0e ${answer[index]}`,
+        )
         .join('\n');
   }
 }

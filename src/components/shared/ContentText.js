@@ -37,12 +37,11 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
   const points = TYPE[(isAlone && targetSize) || size];
   const color = colors[tone];
   const hasFurigana = showsFurigana && runs.some((run) => run.parts.some((part) => part.reading));
-  const lineHeight = leadingOf(
+  const leading = leadingOf(
     points,
     runs.map((run) => run.script),
     hasFurigana,
   );
-  const isMixed = direction === 'rtl' || runs.some((run) => run.direction === 'rtl');
   const alignment = centered && styles.centered;
   const aside = { ...fontOf({ points: TYPE.small }), color: tone === 'text' ? colors.muted : color };
 
@@ -50,27 +49,31 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
     <Line
       direction={direction}
       {...props}
-      style={[fontOf({ points, isBold: bold }), { color, lineHeight }, alignment, style]}
+      style={[fontOf({ points, isBold: bold }), { color }, leading, alignment, style]}
     >
       {runs.map((run, index) => {
         const { script, language, piece } = run;
-        const font = { ...fontOf({ points, script, language, isBold: bold || piece.isBold }), lineHeight };
+        // French in an English sentence would otherwise look like any other word.
+        const standsOut = run.isTarget && script === 'latin' && !isAlone && !canTapToHear;
+        const font = { ...fontOf({ points, script, language, isBold: bold || piece.isBold || standsOut }), ...leading };
         const canHear = say && run.isTarget;
+        // Colour and not an underline, which could be taken for the dots of Arabic letters.
+        const runColor = run.isTarget && canTapToHear ? colors.primary : color;
         return (
           <Fragment key={index}>
             <Run
               direction={run.direction}
               language={language}
-              isIsolated={run.direction !== direction || (isMixed && run.isTarget)}
+              isIsolated={run.direction !== direction}
               {...(canHear && { role: 'button', onPress: () => say(spokenForm(run)) })}
-              style={[font, canHear && styles.hearable, piece.style]}
+              style={[font, { color: runColor }, piece.style]}
             >
               {run.parts.map((part, place) => (
-                <Part key={place} part={part} font={font} color={color} showsFurigana={showsFurigana} />
+                <Part key={place} part={part} font={font} color={runColor} showsFurigana={showsFurigana} />
               ))}
             </Run>
             {showsRomanisation && run.romanisation && !isAlone && (
-              <Run direction="ltr" isIsolated={isMixed} style={[aside, { lineHeight }]}>
+              <Run direction="ltr" isIsolated={run.direction === 'rtl'} style={[aside, leading]}>
                 {` (${run.romanisation})`}
               </Run>
             )}
@@ -93,7 +96,7 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
 /**
  * Course text in any script: each run gets its direction, language, size and line height, and in a track with a
  * `languageCode` its furigana and romanisation. A line wholly in the language being learnt takes `targetSize`.
- * `canTapToHear` makes such words speak, where the device has a voice.
+ * `canTapToHear` colours such words, and makes them speak where the device has a voice.
  */
 export const ContentText = memo(function ContentText({ children, ...props }) {
   const lines = children
@@ -106,5 +109,4 @@ const styles = StyleSheet.create({
   lines: { gap: 4 },
   centered: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  hearable: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
 });

@@ -91,8 +91,8 @@ test('Undo frees the last pair', async () => {
   await pair('Hund', 'der');
   await pair('Katze', 'die');
   await tap('Undo');
-  expect(screen.queryByLabelText('Katze, paired with die')).toBeNull();
-  expect(screen.getByLabelText('Hund, paired with der')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Katze.*paired with die/ })).toBeNull();
+  expect(screen.getByRole('button', { name: /Hund.*paired with der/ })).toBeOnTheScreen();
 });
 
 test('a killed app resumes at the same question, with its Hearts, and with no network', async () => {

@@ -41,7 +41,6 @@ export const learning = {
     filter: 'স্তর',
     withCount: '%{name} (%{count})',
     passed: '%{total}টির মধ্যে %{passed}টিতে উত্তীর্ণ',
-    passedShort: '%{passed}/%{total}',
     accuracy: '%{count}% সঠিক',
     noAnswers: 'শুরু হয়নি',
     emptyFilter: 'এই স্তরে কোনো পাঠ নেই',
@@ -55,7 +54,7 @@ export const learning = {
     start: 'শুরু করুন',
     reward: '%{count} XP, নিখুঁত হলে +%{bonus}',
     noNotes: 'এই পাঠে কোনো নোট নেই।',
-    tapToHear: 'শুনতে দাগ দেওয়া শব্দে চাপ দিন।',
+    tapToHear: 'শুনতে রঙিন শব্দে চাপ দিন।',
     practiseLevel: '%{level} স্তরে অনুশীলন করুন',
   },
   practice: {

@@ -30,12 +30,11 @@ export const quiz = {
   },
   entry: {
     matchHint: 'দুই পাশ থেকে একটি করে চাপুন। জোড়া ভাঙতে তাতে আবার চাপুন।',
-    pairedWith: '%{text}, জোড়া: %{other}',
+    pairedWith: 'জোড়া: %{other}',
     undo: 'আগেরটি ফেরান',
     useKeyboard: 'কিবোর্ডে লিখুন',
     useTiles: 'টাইল দিয়ে সাজান',
     tilesHint: 'ক্রম অনুযায়ী টাইলে চাপ দিন',
-    removeTile: '%{text} সরান',
     romajiHint: 'রোমাজিতে লিখুন, তা কানা হয়ে যাবে।',
     insert: '%{letter} বসান',
     capitals: 'বড় হাতের অক্ষর',

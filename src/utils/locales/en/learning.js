@@ -41,7 +41,6 @@ export const learning = {
     filter: 'Difficulty',
     withCount: '%{name} (%{count})',
     passed: '%{passed} of %{total} passed',
-    passedShort: '%{passed}/%{total}',
     accuracy: '%{count}% right',
     noAnswers: 'not tried',
     emptyFilter: 'No lessons at this difficulty',
@@ -55,7 +54,7 @@ export const learning = {
     start: 'Start',
     reward: '%{count} XP, +%{bonus} if perfect',
     noNotes: 'This lesson has no notes.',
-    tapToHear: 'Tap underlined words to hear them.',
+    tapToHear: 'Tap a coloured word to hear it.',
     practiseLevel: 'Practise at %{level}',
   },
   practice: {

@@ -30,12 +30,11 @@ export const quiz = {
   },
   entry: {
     matchHint: 'Tap one from each side. Tap a pair to undo it.',
-    pairedWith: '%{text}, paired with %{other}',
+    pairedWith: 'paired with %{other}',
     undo: 'Undo',
     useKeyboard: 'Use the keyboard',
     useTiles: 'Use tiles',
     tilesHint: 'Tap the tiles in order',
-    removeTile: 'Remove %{text}',
     romajiHint: 'Type in romaji, and it turns into kana.',
     insert: 'Insert %{letter}',
     capitals: 'Capital letters',
