@@ -20,6 +20,8 @@ jest.mock(
   'expo-notifications/build/NotificationChannelManager',
   () => require('../../__tests__/notifications.js').channels,
 );
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 
 const COURSE = courseOf([[SINGLE]]);
 const IS_ANDROID = Platform.OS === 'android';
@@ -126,7 +128,7 @@ test('a finished lesson keeps today quiet, and every later day has one though th
 test('set for 20:00 in Dhaka and opened in Dubai, it comes at 20:00 in Dubai', async () => {
   await openApp(COURSE, { reminderTime: '20:00' });
   await finishLesson();
-  await willFire(1, []);
+  await willFire(2, ['2027-03-11 20:00']);
   travel('Asia/Dubai', '2027-03-10T15:00:00+04:00');
   expect(centre.firings(8)).toContain('2027-03-17 18:00');
   await returnToApp();
