@@ -1,8 +1,9 @@
 import { onDemand } from '../components/shared/onDemand.js';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen.js';
 import { FollowedTracksScreen } from '../screens/FollowedTracksScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { LessonIntroScreen } from '../screens/LessonIntroScreen.js';
-import { DeleteAccountPage, PrivacyPage } from '../screens/pages.js';
+import { PrivacyPage } from '../screens/pages.js';
 import { PracticeScreen } from '../screens/PracticeScreen.js';
 import { ProgressScreen } from '../screens/ProgressScreen.js';
 import { QuizScreen } from '../screens/QuizScreen.js';
@@ -22,7 +23,7 @@ export const ROUTES = {
   Settings: SettingsScreen,
   FollowedTracks: FollowedTracksScreen,
   Privacy: PrivacyPage,
-  DeleteAccount: DeleteAccountPage,
+  DeleteAccount: DeleteAccountScreen,
   SignInAgain: SignInAgainScreen,
   Editor: onDemand(() => import('../screens/editor/EditorScreen.js'), 'EditorScreen'),
 };

@@ -1,11 +1,8 @@
 import { onDemand } from '../components/shared/onDemand.js';
+import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 
-// Screens that also work outside the navigator, given a `navigation` with only `goBack`. They may import only
-// what Welcome does: the web build puts other shared code in the learner's chunk, which these pages never load.
-
+// It may import only what Welcome does: the web build puts other shared code in the learner's chunk.
 export const PrivacyPage = onDemand(() => import('./PrivacyScreen.js'), 'PrivacyScreen');
 
-export const DeleteAccountPage = onDemand(() => import('./DeleteAccountScreen.js'), 'DeleteAccountScreen');
-
-/** Their addresses in a browser, which store listings link to. */
-export const PAGES = { '/privacy': PrivacyPage, '/delete-account': DeleteAccountPage };
+/** Screens with an address in a browser, for store listings. Outside the navigator, `navigation` has only `goBack`. */
+export const PAGES = { '/privacy': PrivacyPage, '/delete-account': DeleteAccountScreen };
