@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { attemptItem, seedTrack, sync } from '../server/__tests__/content.js';
 import { allRows } from '../server/__tests__/helpers.js';
 import { PASSWORD, field, signIn, signUp } from './support/account.js';
+import { storedKeys } from './support/content.js';
 import { assertAccessible, button, eventually, see, tap } from './support/page.js';
 import { playQuestions, startNextLesson } from './support/play.js';
 import { useWorld } from './support/world.js';
@@ -11,17 +12,10 @@ import { useWorld } from './support/world.js';
 const world = useWorld();
 const DELETED = 'This account has been deleted';
 
-const storedKeys = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('quiz-learning').onsuccess = ({ target: { result: database } }) => {
-          const reading = database.transaction('values').objectStore('values').getAllKeys();
-          reading.onsuccess = () =>
-            resolve([...reading.result, ...Object.keys({ ...localStorage, ...sessionStorage })]);
-        };
-      }),
-  );
+const everythingStored = async (page) => [
+  ...(await storedKeys(page)),
+  ...(await page.evaluate(() => Object.keys({ ...localStorage, ...sessionStorage }))),
+];
 
 const signInStatus = async ({ email }) =>
   (await world.server.guest.post('/auth/signin', { email, password: PASSWORD })).status;
@@ -53,14 +47,14 @@ test('check 11: deleting the account with typed confirmation signs out, and sign
   assert.equal(await button(page, 'Delete my account').isDisabled(), true);
   await field(page, 'Type DELETE to confirm').fill('delete ');
   await assertAccessible(page, 'Delete account');
-  assert.notDeepEqual(await storedKeys(page), []);
+  assert.notDeepEqual(await everythingStored(page), []);
   await tap(page, 'Delete my account');
 
   await see(page, DELETED);
   await tap(page, 'I already have an account');
   await signIn(page, account.email);
   await see(page, 'Wrong e-mail or password');
-  assert.deepEqual(await storedKeys(page), []);
+  assert.deepEqual(await everythingStored(page), []);
   const rows = JSON.stringify(await allRows(world.server.database));
   assert.ok(!rows.includes(account.profile.id) && !rows.includes(account.email));
 });
@@ -72,7 +66,7 @@ test('offline, deletion says so and removes nothing', async (t) => {
   await page.context().setOffline(true);
   await confirmDeletion(page);
   await see(page, 'Offline — try later');
-  assert.ok((await storedKeys(page)).includes('session'));
+  assert.ok((await everythingStored(page)).includes('session'));
   assert.equal(await signInStatus(account), 200);
 });
 
@@ -86,7 +80,7 @@ test('a second phone with a lesson still to upload wipes itself when it next con
   await page.context().setOffline(false);
   await see(page, DELETED);
   await button(page, 'Create account').waitFor();
-  assert.deepEqual(await storedKeys(page), []);
+  assert.deepEqual(await everythingStored(page), []);
   assert.equal(await signInStatus(account), 401);
 });
 
@@ -99,7 +93,7 @@ test('/delete-account signs in and deletes an account that never finished onboar
   await see(page, `You are deleting ${account.email}`);
   await confirmDeletion(page);
   await see(page, DELETED);
-  assert.deepEqual(await storedKeys(page), []);
+  assert.deepEqual(await everythingStored(page), []);
   assert.equal(await signInStatus(account), 401);
 });
 
@@ -111,7 +105,7 @@ test('/delete-account needs no sign-in where there is one, and the app in anothe
   await page.goto(`${world.url}/delete-account`);
   await confirmDeletion(page);
   await button(app, 'Create account').waitFor();
-  await eventually(() => storedKeys(app), []);
+  await eventually(() => everythingStored(app), []);
 });
 
 test('/delete-account asks for the password when the sign-in has ended, and Keep leads to the app', async (t) => {
