@@ -18,7 +18,8 @@ const TILED = {
   correct: ['die Tür'],
   tiles: ['die', 'der', 'Tür'],
 };
-const QUESTIONS = [SINGLE, MATCH, TYPED, TILED, TRUE_FALSE];
+const ROMANISED = { ...MATCH, options: ['[[犬《いぬ》::inu]]', '[[كتاب::kitāb]]', 'চাঁদ'] };
+const QUESTIONS = [SINGLE, ROMANISED, TYPED, TILED, TRUE_FALSE];
 const NOTES = '## Nouns\n\n- [[der Hund]] is **masculine**\n\n| German | English |\n|---|---|\n| [[die Tür]] | door |';
 const COURSE = courseOf([
   { notes: NOTES, questions: QUESTIONS },
@@ -71,7 +72,7 @@ for (const [locale, words] of [
       await tap(page, words.common.close);
     }
     await goOn(page);
-    await playQuestions(page, [MATCH, TYPED]);
+    await playQuestions(page, [ROMANISED, TYPED]);
     await tap(page, SINGLE.prompt);
     await inspect(page, 'Result');
     await tap(page, words.common.back);

@@ -79,6 +79,22 @@ test('in Arabic a sum reads left to right, a leading blank is on the right, and 
   await assertLeftToRight(page, 'means', ['جديد', 'كتاب', 'means']);
 });
 
+test('an Arabic word stays joined when one of its letters is marked as different', async (t) => {
+  const page = await startLesson(t, 'ar', [question('typed', 'Type "he studies".', [], ['يدرس'])]);
+  await tap(page, 'Use the keyboard');
+  assert.equal(await page.getByLabel('Your answer').getAttribute('dir'), 'rtl');
+  await page.getByLabel('Your answer').fill('تدرس');
+  await tap(page, 'Check');
+  const widths = await page.getByText('ي', { exact: true }).evaluate((letter) => {
+    const whole = letter.cloneNode();
+    whole.textContent = letter.parentNode.textContent;
+    const marked = [...letter.parentNode.children].reduce((sum, part) => sum + part.getBoundingClientRect().width, 0);
+    letter.parentNode.replaceChildren(whole);
+    return [marked, whole.getBoundingClientRect().width];
+  });
+  assert.ok(Math.abs(widths[0] - widths[1]) < 2, `${widths}`);
+});
+
 test('at 200% text size, every mark of a Bangla word in a button is inside it', async (t) => {
   const words = ['কিংকর্তব্যবিমূঢ়', 'চাঁদ'];
   const page = await startLesson(t, null, [question('single', 'কোনটি?', words, 0)]);

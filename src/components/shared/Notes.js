@@ -40,11 +40,7 @@ function Block({ node, languageCode, look }) {
         <ContentLine key={index} pieces={pieces} languageCode={languageCode} canTapToHear {...look} />
       ));
     case 'heading':
-      return (
-        <View style={styles.heading}>
-          {inner(node, { size: 'large', bold: true, tone: 'primary', ...headingProps(2) })}
-        </View>
-      );
+      return <View style={styles.heading}>{inner(node, { size: 'large', bold: true, ...headingProps(2) })}</View>;
     case 'bullet_list':
     case 'ordered_list':
       return node.children.map((item, index) => (
