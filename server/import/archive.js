@@ -6,6 +6,8 @@ import { MAX_UNPACKED_MB, MB } from './limits.js';
 import { FileRefusal } from './problems.js';
 
 const MAX_ENTRIES = 5000;
+// The parser slows with the square of a run of text, and no spreadsheet's cell comes near this length.
+const MAX_TEXT_RUN = MB;
 
 const localName = (name) => name.slice(name.indexOf(':') + 1);
 
@@ -37,13 +39,21 @@ export async function openArchive(bytes) {
     // A workbook that names one part many times would otherwise get round the limit.
     entries.delete(path.toLowerCase());
     const parser = new Parser();
-    parser.on('openTag', (name, readAttributes) => open(localName(name), () => attributesOf(readAttributes)));
+    let sinceTag = 0;
+    parser.on('openTag', (name, readAttributes) => {
+      sinceTag = 0;
+      open(localName(name), () => attributesOf(readAttributes));
+    });
     parser.on('closeTag', (name) => close?.(localName(name)));
     // saxen's own decoder breaks characters above U+FFFF.
     parser.on('text', (value) => text?.(decodeXML(value)));
     parser.on('cdata', (value) => text?.(value));
     const stream = await zip.openReadStreamPromise(entry);
-    for await (const chunk of stream.setEncoding('utf8')) parser.write(chunk);
+    for await (const chunk of stream.setEncoding('utf8')) {
+      sinceTag += chunk.length;
+      if (sinceTag > MAX_TEXT_RUN) throw new FileRefusal('not_a_spreadsheet');
+      parser.write(chunk);
+    }
     parser.end();
   };
 }

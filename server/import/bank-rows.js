@@ -8,6 +8,8 @@ import { dropNumbering, refersToOptions } from './wording.js';
 
 const ERROR_VALUE = /^#(?:ERROR!|REF!|VALUE!|DIV\/0!|NAME\?|NULL!|NUM!|N\/A|SPILL!|CALC!)$/;
 const QUOTED_LENGTH = 80;
+// Longer than any field may be, so such a cell is not worth reading.
+const MAX_CELL_LENGTH = 10_000;
 
 const clean = (cell = '') => cell.replace(/\r\n?/g, '\n').normalize('NFC').trim();
 
@@ -33,6 +35,8 @@ export function pickCells(rows, header, columns, isRagged) {
   const headings = textsOf(header.cells);
   return rows.flatMap(({ row, cells, isBroken }) => {
     if (isBroken) return { row, problem: importProblem('broken_quotes') };
+    if (indexes.some((index) => cells[index]?.length > MAX_CELL_LENGTH))
+      return { row, problem: importProblem('long_cell') };
     const texts = textsOf(cells);
     // A template's numbered empty rows, and the header again where two files were joined.
     if (!texts.some(Boolean) || texts.every((text, index) => text === headings[index])) return [];

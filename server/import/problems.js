@@ -25,6 +25,7 @@ const MESSAGES = {
   broken_quotes: () => 'A quotation mark that opens a cell does not close it',
   ragged_row: () => 'The row has more cells than the header. Put quotes round text that holds the separator',
   bad_encoding: () => 'The row holds characters that could not be read. Save the file as CSV UTF-8',
+  long_cell: () => 'A cell holds far more text than a question can',
   error_cell: ({ value }) => `A cell holds the spreadsheet error ${value}`,
   no_key: () => 'The answer is blank',
   unknown_key: ({ answer, reading }) => `The answer "${answer}" names no single option, read as ${READINGS[reading]}`,

@@ -3,6 +3,8 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { importer as strings } from '../../../src/utils/locales/en/importer.js';
+import { IMPORT_PROBLEM_CODES } from '../problems.js';
 import { HEADER, ROWS, csvOf, read } from './reading.js';
 
 const withAnswers = (options, answers) => [HEADER, ...answers.map((answer, i) => [`Q${i}?`, ...options, answer])];
@@ -113,6 +115,7 @@ test('bad rows are listed by number and reason, and the rest are read', async ()
     'Torn?,w,x,y,z,a',
     'Torn?,w,x,y,z,b',
     ',w,x,y,z,a',
+    `Long?,w,x,y,z,${'১'.repeat(100_000)}x`,
   ];
   const latin1 = Buffer.from('\nCaf\xe9?,w,x,y,z,a', 'latin1');
   const { keys, problems } = await read(
@@ -132,7 +135,8 @@ test('bad rows are listed by number and reason, and the rest are read', async ()
     13: 'conflicting_rows',
     14: 'conflicting_rows',
     15: 'required',
-    16: 'bad_encoding',
+    16: 'long_cell',
+    17: 'bad_encoding',
   });
 });
 
@@ -166,4 +170,8 @@ describe('keepOrder', () => {
 test('a number that starts one prompt among many is content', async () => {
   const { questions } = await read([HEADER, ...ROWS, ['3. Oktober is which holiday?', ...CITIES, 'A']]);
   assert.equal(questions[3].prompt, '3. Oktober is which holiday?');
+});
+
+test('the app has words for every problem', () => {
+  assert.deepEqual(Object.keys(strings.importer.problems).sort(), IMPORT_PROBLEM_CODES.toSorted());
 });

@@ -119,6 +119,7 @@ describe('refused as a whole', () => {
     ['a PDF', () => '%PDF-1.7\n', 'not_a_spreadsheet'],
     ['a zip with no workbook', () => workbookOf({}), 'not_a_spreadsheet'],
     ['half an XLSX file', () => workbookOf({ Bank: TABLE }).subarray(0, 600), 'not_a_spreadsheet'],
+    ['a cell of megabytes', () => workbookOf({ Bank: [HEADER, ['x'.repeat(2 * MB)]] }), 'not_a_spreadsheet'],
     ['over 20 MB', () => Buffer.alloc(20 * MB + 1, 'a'), 'file_too_large'],
     ['over 100 MB unpacked', () => workbookOf({ Bank: TABLE }, { big: ' '.repeat(100 * MB) }), 'unpacks_too_large'],
     ['over 50,000 rows', () => longCsv(50_001), 'too_many_rows'],

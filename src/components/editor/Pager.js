@@ -27,7 +27,8 @@ export function Pager({ page, total, onChange }) {
         />
       </View>
       <IconButton
-        icon="back"
+        icon="forward"
+        style={styles.mirrored}
         label={t('editor.previousPage')}
         disabled={page === 0}
         onPress={() => onChange(page - 1)}
@@ -45,4 +46,5 @@ export function Pager({ page, total, onChange }) {
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'flex-end', gap: 4 },
   select: { flex: 1 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,5 +1,5 @@
 import { editorApi, exportTrack, previewLesson } from '../../store/editor.js';
-import { notify } from '../../store/notices.js';
+import { notify, notifyBriefly } from '../../store/notices.js';
 import { useT } from '../../utils/i18n.js';
 import { useAction } from '../shared/useAction.js';
 import { RowButton } from './ButtonRow.js';
@@ -15,7 +15,7 @@ export function StarterCoursesButton({ onAdded }) {
   const add = async () => {
     const { added } = await editorApi.addStarterCourses();
     await onAdded();
-    notify(t(added.questions ? 'editor.startersAdded' : 'editor.startersHere', added));
+    notifyBriefly(t(added.questions ? 'editor.startersAdded' : 'editor.startersHere', added));
   };
   return (
     <WorkButton icon="book" work={add}>

@@ -1,0 +1,98 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { MATCH, SINGLE, TYPED } from '../../../__tests__/courses.js';
+import { choose, findButton, openApp, tap } from '../../../__tests__/phone.js';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ bytes: async () => `bytes of ${uri}` })),
+}));
+
+const LESSON = { title: 'Animals', difficulty: 'easy', questions: [SINGLE, TYPED, MATCH] };
+const COURSE = { kind: 'language', title: 'German', subjects: [{ title: 'Words', lessons: [LESSON] }] };
+
+/** Opens the Editor's tracks. The stand-in server has no lists, so they are answered here from its content. */
+async function openEditor() {
+  const { server } = await openApp(COURSE, { isEditor: true });
+  global.fetch = async (url, request) => {
+    const [, kind] = url.match(/\/editor\/(\w+)\?/) ?? [];
+    if (!kind) return server.fetch(url, request);
+    const kinds = ['tracks', 'subjects', 'lessons', 'questions'];
+    const lineage = kinds.slice(0, kinds.indexOf(kind)).map((above) => server.content[above][0]);
+    const items = server.content[kind].map((item) => ({ ...item, counts: {} }));
+    return { ok: true, status: 200, json: async () => ({ items, total: items.length, drafts: 0, lineage }) };
+  };
+  await tap('Editor');
+  await screen.findByText('Tracks');
+  return server;
+}
+
+/** Replaces XMLHttpRequest, and gives the list of the requests that are sent. */
+function catchUploads() {
+  const sent = [];
+  global.XMLHttpRequest = jest.fn(() => {
+    const request = { upload: {}, setRequestHeader: jest.fn() };
+    request.open = (method, url) => (request.url = url);
+    request.send = (body) => sent.push(Object.assign(request, { body, status: 200 }));
+    return request;
+  });
+  return sent;
+}
+
+/** Taps a button without waiting for the work that it starts. */
+const begin = async (name) => void fireEvent.press(await findButton(name));
+
+const reply = (request, event, ...lines) =>
+  act(async () => {
+    request.responseText = lines.map((line) => `${JSON.stringify(line)}\n`).join('');
+    request[event]();
+  });
+
+test('a question is edited, and a refused save keeps the text', async () => {
+  const server = await openEditor();
+  for (const row of [/^German/, /^Words/, /^Animals/, /^Which is a dog/]) await tap(row);
+  fireEvent.changeText(await screen.findByLabelText('Question'), 'Which is a cat?');
+  await choose('Option 2 is correct');
+  server.switches.offline = true;
+  await tap('Save');
+  await screen.findByText(/^Not saved.*Offline/);
+  await tap('Back');
+  await tap('Keep editing');
+
+  server.switches.offline = false;
+  await tap('Save');
+  await screen.findByText('Questions');
+  expect(server.content.questions[0]).toMatchObject({ prompt: 'Which is a cat?', correct: 1 });
+});
+
+test('a picked file is previewed and imported with progress, and a reply that is cut short is no success', async () => {
+  await openEditor();
+  const uploads = catchUploads();
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'course.json', size: 100, uri: 'file:///course.json' }] });
+  await tap('Import a course');
+  await begin('Choose a file');
+  await screen.findByText('course.json');
+  expect(uploads[0].body).toBe('bytes of file:///course.json');
+  await reply(uploads[0], 'onload', {
+    added: { questions: 4 },
+    updates: [],
+    problems: [],
+    sample: [],
+    approval: 'abc',
+  });
+
+  await begin('Import');
+  await reply(uploads[1], 'onprogress', { done: 1, total: 4 });
+  expect(screen.getByRole('progressbar', { name: 'Storing the questions' })).toHaveAccessibilityValue({
+    now: 1,
+    max: 4,
+  });
+  await reply(uploads[1], 'onload', { done: 1, total: 4 });
+  await screen.findByText('Offline — try later');
+
+  await begin('Import');
+  expect(uploads[2].url).toMatch(/approval=abc$/);
+  await reply(uploads[2], 'onload', { done: 4, total: 4 }, { result: { added: { questions: 4 }, updated: 0 } });
+  await screen.findByText('New questions: 4. Updates: 0.');
+});
