@@ -29,6 +29,7 @@ test('in Bangla, Progress, Settings, Privacy, the Word sheet, deletion and reset
     await assertAccessible(page, name);
   }
 
+  await see(page, bn.home.today);
   await startNextLesson(page);
   await check(page, question);
   await visit(bn.word.lookUp, bn.word.service);
