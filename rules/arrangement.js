@@ -76,9 +76,10 @@ export function specialLettersOf(languageCode, questions) {
   return [...new Set([...(SPECIAL_LETTERS[primaryLanguage(languageCode)] ?? ''), ...needed.sort()])];
 }
 
-/** Which kana romaji should turn into as the learner types: `hiragana`, `katakana`, or null for no conversion. */
+/** Which kana romaji should turn into as the learner types: `hiragana`, `katakana`, or null if it cannot spell it. */
 export function kanaFor({ correct }, languageCode) {
   if (primaryLanguage(languageCode) !== 'ja' || scriptOf(correct[0]) !== 'cjk') return null;
+  if (correct.every((answer) => /[\u3400-\u9fff]/.test(answer))) return null;
   const spelling = correct.find((answer) => /^[\u3001\u3002\u3040-\u30ff]+$/.test(answer));
   return spelling && !/[\u3040-\u309f]/.test(spelling) ? 'katakana' : 'hiragana';
 }

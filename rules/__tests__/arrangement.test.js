@@ -80,6 +80,7 @@ test("the special keys are the language's own, and any that its answers need", (
 test('romaji turns into the kana of the answer, in a Japanese track alone', () => {
   assert.equal(kanaFor(typedOf(['猫', 'ねこ']), 'ja-JP'), 'hiragana');
   assert.equal(kanaFor(typedOf(['コーヒー']), 'ja'), 'katakana');
+  assert.equal(kanaFor(typedOf(['対象']), 'ja'), null);
   assert.equal(kanaFor(typedOf(['cat']), 'ja'), null);
   assert.equal(kanaFor(typedOf(['猫']), 'zh'), null);
 });

@@ -15,8 +15,7 @@ export function TypedEntry({ question, neighbours, random, nativeName, verdict, 
   const { languageCode, onChange } = entry;
   const kana = kanaFor(question, languageCode);
   const [tiles] = useState(() => tilesOf(question, neighbours, random));
-  const isSpellable = kana && question.correct.some((answer) => !/[\u3400-\u9fff]/.test(answer));
-  const [usesTiles, setUsesTiles] = useState(Boolean(question.tiles || (tiles && !isSpellable)));
+  const [usesTiles, setUsesTiles] = useState(Boolean(question.tiles || (tiles && !kana)));
   const letters = scriptOf(question.correct[0]) === 'latin' && !kana ? specialLettersOf(languageCode, neighbours) : [];
 
   function switchEntry() {

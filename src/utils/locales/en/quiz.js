@@ -35,7 +35,7 @@ export const quiz = {
     useKeyboard: 'Use the keyboard',
     useTiles: 'Use tiles',
     tilesHint: 'Tap the tiles in order',
-    romajiHint: 'Type in romaji, and it turns into kana.',
+    romajiHint: 'Type in romaji, and it turns into kana: ha for は, wo for を, - for ー, and capitals for katakana.',
     insert: 'Insert %{letter}',
     capitals: 'Capital letters',
   },
