@@ -39,6 +39,9 @@ test('a new learner reaches an Expert question in three taps from Home', async (
   await tap(page, 'Start practice');
   await see(page, /^expert statement/);
   await see(page, 'Expert');
+  await check(page, ANY);
+  await tap(page, 'Lesson notes');
+  await see(page, 'gender');
 });
 
 test('with no Hearts and no network a learner practises their mistakes, and the wallet is unchanged', async (t) => {

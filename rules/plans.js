@@ -23,9 +23,12 @@ function pickedQuestions(picks, lessons) {
   });
 }
 
+// A quiz is saved whole after each answer, so a practice leaves the notes of its many lessons in the cache.
+const withoutNotes = ({ notes, ...lesson }) => (notes ? lesson : { ...lesson, notes: '' });
+
 export const practicePlan = (picks, lessons) => ({
   mode: 'practice',
-  lessons: byId(lessons),
+  lessons: byId(lessons.map(withoutNotes)),
   questions: pickedQuestions(picks, lessons),
 });
 

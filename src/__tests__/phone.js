@@ -12,6 +12,10 @@ export const CREDENTIALS = { email: 'mina@example.com', password: 'correct horse
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs, and keeps saving and syncing between a test's steps, which React would report each time.
+const report = console.error;
+console.error = (message, ...rest) => String(message).includes('not wrapped in act') || report(message, ...rest);
+
 export const wait = (milliseconds) => act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
 
 /** The last match, since Testing Library also finds a labelled button, such as a track's Continue, by the text in it. */

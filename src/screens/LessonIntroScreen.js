@@ -1,38 +1,20 @@
-import { useCallback } from 'react';
-
 import { PERFECT_BONUS_XP } from '../../rules/rewards.js';
 import { lessonState } from '../../rules/unlocking.js';
 import { RefillButton } from '../components/quiz/HeartsPanel.js';
 import { Button } from '../components/shared/Button.js';
 import { DifficultyBadge } from '../components/shared/DifficultyBadge.js';
 import { IconLine, Inline } from '../components/shared/Inline.js';
-import { Notes } from '../components/shared/Notes.js';
 import { Screen } from '../components/shared/Screen.js';
-import { Empty, Failed, Loading } from '../components/shared/States.js';
+import { Empty } from '../components/shared/States.js';
 import { Text } from '../components/shared/Text.js';
-import { useAction, useLoaded } from '../components/shared/useAction.js';
+import { useAction } from '../components/shared/useAction.js';
+import { LessonNotes } from '../components/track/LessonNotes.js';
 import { bestText, opensAfterText } from '../components/track/LessonRow.js';
-import { readLessons, useLessonPlace } from '../store/catalogue.js';
+import { useLessonPlace } from '../store/catalogue.js';
 import { useHearts, useNextHeart } from '../store/clock.js';
 import { beginLesson } from '../store/launch.js';
-import { useSay } from '../store/voices.js';
 import { useWallet } from '../store/wallet.js';
 import { countdownText, useT } from '../utils/i18n.js';
-
-function LessonNotes({ lessonId, languageCode }) {
-  const t = useT();
-  const canHear = Boolean(useSay(languageCode));
-  const { value, error, reload } = useLoaded(useCallback(() => readLessons([lessonId]), [lessonId]));
-  if (error) return <Failed error={error} onRetry={reload} />;
-  if (!value) return <Loading onRetry={reload} />;
-  if (!value[0]?.notes) return <Text tone="muted">{t('lesson.noNotes')}</Text>;
-  return (
-    <>
-      {canHear && <IconLine icon="speaker">{t('lesson.tapToHear')}</IconLine>}
-      <Notes source={value[0].notes} languageCode={languageCode} />
-    </>
-  );
-}
 
 function NoHeartsLine() {
   const t = useT();

@@ -1,6 +1,6 @@
 import { useT } from '../../utils/i18n.js';
-import { Notes } from '../shared/Notes.js';
 import { ConfirmSheet, Sheet } from '../shared/Sheet.js';
+import { LessonNotes } from '../track/LessonNotes.js';
 import { WordSheet } from '../word/WordSheet.js';
 import { HeartsSheet } from './HeartsPanel.js';
 import { OutOfHeartsSheet } from './OutOfHeartsSheet.js';
@@ -14,7 +14,7 @@ export function QuizSheets({ name, quiz, question, lesson, onClose, onLeave, onP
     case 'notes':
       return (
         <Sheet title={lesson.title} onClose={onClose}>
-          <Notes source={lesson.notes} languageCode={lesson.languageCode} />
+          <LessonNotes lessonId={lesson.id} notes={lesson.notes} languageCode={lesson.languageCode} />
         </Sheet>
       );
     case 'word':

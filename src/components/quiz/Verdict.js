@@ -71,7 +71,7 @@ export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
       ) : null}
       <View style={styles.actions}>
         <Inline style={styles.help}>
-          {lesson.notes ? (
+          {lesson.notes !== '' ? (
             <Button mode="text" icon="book" onPress={() => onOpen('notes')}>
               {t('quiz.notes')}
             </Button>
