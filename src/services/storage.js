@@ -4,10 +4,12 @@ export const CONTENT_PREFIX = 'content:';
 
 /**
  * JSON values over a `device` with AsyncStorage's `getAllKeys`, `multiGet`, `multiSet` and `multiRemove`.
+ * One that can list just the keys with a prefix has `keysFrom(prefix)` in place of `getAllKeys`.
  * `onFull` hears that cached content was given up to make room.
  */
 export function createStorage(device, { onFull }) {
-  const keys = async (prefix) => (await device.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys =
+    device.keysFrom ?? (async (prefix) => (await device.getAllKeys()).filter((key) => key.startsWith(prefix)));
   const write = (pairs) => device.multiSet(pairs.map(([key, value]) => [key, JSON.stringify(value)]));
 
   async function getMany(wanted) {

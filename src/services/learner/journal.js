@@ -2,6 +2,12 @@ import { entriesOfQuiz } from '../../../rules/entries.js';
 import { PATIENT } from '../client.js';
 import { createViewer } from './view.js';
 
+const isSame = (saved, { snapshot, quiz, entries }) =>
+  saved.snapshot === snapshot &&
+  saved.quiz === quiz &&
+  saved.entries.length === entries.length &&
+  saved.entries.every((entry, index) => entry === entries[index]);
+
 /**
  * Keeps one account's saved data and its copy in memory alike. Nothing shows before it is written.
  * `onChange(view, isOwnWrite)` hears of every change. Call the writing methods only inside `inTurn`.
@@ -23,7 +29,8 @@ export function createJournal({ vault, deviceNow, onChange, tabLock }) {
   async function load() {
     const stored = await vault.read(saved);
     const ofQuiz = stored.quiz?.ending ? entriesOfQuiz(stored.quiz).map(({ item }) => item.id) : [];
-    publish({ ...stored, entries: stored.entries.filter(({ item }) => !ofQuiz.includes(item.id)) }, false);
+    const next = { ...stored, entries: stored.entries.filter(({ item }) => !ofQuiz.includes(item.id)) };
+    if (!saved || !isSame(saved, next)) publish(next, false);
   }
 
   // A tab may not have heard yet of another's writes, and would write over them.

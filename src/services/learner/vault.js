@@ -21,6 +21,8 @@ const firstSnapshot = (profile) => ({
   asideIds: [],
 });
 
+const isAlike = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
 export function createVault(storage, profile) {
   const prefix = accountPrefix(profile.id);
   const pendingKey = (id) => `${prefix}pending:${id}`;
@@ -38,15 +40,17 @@ export function createVault(storage, profile) {
   return {
     /** Reads `{ snapshot, records, entries, quiz }`, keeping the parts of `known` that have not changed. */
     async read(known) {
-      const [stored, quiz] = await storage.getMany([snapshotKey, quizKey]);
+      const [[stored, quiz], entries] = await Promise.all([
+        storage.getMany([snapshotKey, quizKey]),
+        readEntries(known?.entries ?? []),
+      ]);
       const snapshot = stored ?? firstSnapshot(profile);
-      const isSame = known && JSON.stringify(known.snapshot) === JSON.stringify(snapshot);
-      const entries = await readEntries(known?.entries ?? []);
+      const isSame = known && isAlike(known.snapshot, snapshot);
       return {
         snapshot: isSame ? known.snapshot : snapshot,
         records: isSame ? known.records : Object.assign({}, ...(await storage.getMany(SHARDS.map(recordsKey)))),
         entries: entries.filter(({ item }) => !snapshot.doneIds.includes(item.id)),
-        quiz,
+        quiz: known && isAlike(known.quiz, quiz) ? known.quiz : quiz,
       };
     },
 
