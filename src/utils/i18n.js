@@ -1,17 +1,17 @@
-import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 import { create } from 'zustand';
 
+import { deviceLanguages } from './deviceLanguages.js';
 import { bn } from './locales/bn/index.js';
 import { en } from './locales/en/index.js';
 
 /** The interface languages, each in its own name. */
 export const LANGUAGES = { en: 'English', bn: 'বাংলা' };
 
-const i18n = new I18n({ en, bn }, { defaultLocale: 'en' });
+// Given to the constructor, the strings would be copied one by one before the first screen.
+const i18n = Object.assign(new I18n({}, { defaultLocale: 'en' }), { translations: { en, bn } });
 
-export const deviceLanguage = () =>
-  getLocales().find(({ languageCode }) => LANGUAGES[languageCode])?.languageCode ?? 'en';
+export const deviceLanguage = () => deviceLanguages().find((code) => LANGUAGES[code]) ?? 'en';
 
 export const useLanguage = create(deviceLanguage);
 
@@ -30,7 +30,12 @@ i18n.interpolate = (_, message, values) =>
     typeof values[name] === 'number' ? digits(values[name]) : values[name],
   );
 
-export const t = (key, values) => i18n.t(key, { ...values, locale: useLanguage.getState() });
+const fixedTexts = Object.fromEntries(Object.keys(LANGUAGES).map((language) => [language, {}]));
+
+export function t(key, values) {
+  const locale = useLanguage.getState();
+  return values ? i18n.t(key, { ...values, locale }) : (fixedTexts[locale][key] ??= i18n.t(key, { locale }));
+}
 
 /** `t`, for a component that must be drawn again when the language changes. */
 export function useT() {
