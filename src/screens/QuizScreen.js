@@ -17,9 +17,12 @@ import { notifyError } from '../store/notices.js';
 import { abandonQuiz, useQuiz } from '../store/quiz.js';
 import { useT } from '../utils/i18n.js';
 
-function MainButton({ question, verdict, onPress }) {
+const currentQuiz = () => useQuiz.getState().quiz;
+
+function MainButton({ onPress }) {
   const t = useT();
-  const isFull = useQuiz(({ draft }) => isFullAnswer(question, draft));
+  const verdict = useQuiz(({ quiz }) => verdictOf(quiz));
+  const isFull = useQuiz(({ quiz, draft }) => isFullAnswer(queueOf(quiz)[quiz.position].question, draft));
   const tone = verdict?.isCorrect ? 'right' : 'primary';
   return (
     <Button disabled={!verdict && !isFull} tone={tone} onPress={onPress}>
@@ -28,15 +31,43 @@ function MainButton({ question, verdict, onPress }) {
   );
 }
 
-function Play({ quiz, navigation }) {
+function Item({ sheet, onSheet, onSubmit, onTimeUp, onVerdictLayout, onLeave, onPractise }) {
   const t = useT();
-  const [sheet, setSheet] = useState(null);
-  const isLeaving = useRef(false);
+  const quiz = useQuiz((state) => state.quiz);
   const item = queueOf(quiz)[quiz.position];
   const { question } = item;
   const lesson = quiz.lessons[question.lessonId];
   const verdict = verdictOf(quiz);
-  const { scrollProps, onVerdictLayout } = useQuizScroll(quiz.position, question.type === 'typed' && !verdict);
+  const seconds = quiz.choice?.seconds;
+  const reviewNews = item.isReview ? t('quiz.reviewItem') : '';
+  return (
+    <>
+      {seconds > 0 && (
+        <Timer
+          key={`timer${quiz.position}`}
+          seconds={seconds}
+          isPaused={Boolean(verdict || sheet)}
+          onTimeUp={onTimeUp}
+        />
+      )}
+      <Question key={quiz.position} quiz={quiz} item={item} lesson={lesson} verdict={verdict} onSubmit={onSubmit} />
+      {verdict && <Verdict {...{ quiz, question, verdict, lesson }} onOpen={onSheet} onLayout={onVerdictLayout} />}
+      <Announcer text={verdict ? spokenVerdict(quiz, question, verdict) : reviewNews} />
+      <QuizSheets
+        {...{ name: sheet, quiz, question, lesson, onLeave }}
+        onClose={() => onSheet(null)}
+        onPractise={() => onPractise(lesson.trackId)}
+      />
+    </>
+  );
+}
+
+/** The frame around a quiz. Its parts follow the quiz themselves, so that an answer does not draw all of it again. */
+function Play({ navigation }) {
+  const [sheet, setSheet] = useState(null);
+  const isLeaving = useRef(false);
+  const { mode, purpose } = currentQuiz();
+  const { scrollProps, onVerdictLayout } = useQuizScroll();
 
   function leave(go = navigation.goBack) {
     if (isLeaving.current) return;
@@ -46,52 +77,50 @@ function Play({ quiz, navigation }) {
     go();
   }
 
-  const end = () => (quiz.ending === 'completed' ? leave(() => navigation.replace('Result')) : setSheet('outOfHearts'));
+  const end = () =>
+    currentQuiz().ending === 'completed' ? leave(() => navigation.replace('Result')) : setSheet('outOfHearts');
   const { press, timeUp } = useMainAction(end);
   useKeys((key) => key === 'Enter' && !sheet && !isLeaving.current && Boolean(press() ?? true));
 
   // Android's back button, the browser's and the cross all come here. After the last answer they lead to the result.
   useEffect(() =>
     navigation.addListener('beforeRemove', (event) => {
-      if (isLeaving.current || (quiz.mode === 'preview' && !quiz.ending)) return;
+      const ending = currentQuiz()?.ending;
+      if (isLeaving.current || (mode === 'preview' && !ending)) return;
       event.preventDefault();
       if (sheet === 'outOfHearts') leave();
       else if (sheet) setSheet(null);
-      else if (quiz.ending) end();
+      else if (ending) end();
       else setSheet('quit');
     }),
   );
 
-  const header = <QuizHeader quiz={quiz} onQuit={navigation.goBack} onHeartsPress={() => setSheet('hearts')} />;
-  const footer = <MainButton question={question} verdict={verdict} onPress={press} />;
-  const seconds = quiz.choice?.seconds;
-  const reviewNews = item.isReview ? t('quiz.reviewItem') : '';
+  const header = (
+    <QuizHeader mode={mode} purpose={purpose} onQuit={navigation.goBack} onHeartsPress={() => setSheet('hearts')} />
+  );
 
   return (
-    <Screen header={header} footer={footer} scrollProps={scrollProps}>
-      {seconds > 0 && (
-        <Timer key={`timer${quiz.position}`} seconds={seconds} isPaused={Boolean(verdict || sheet)} onTimeUp={timeUp} />
-      )}
-      <Question key={quiz.position} quiz={quiz} item={item} lesson={lesson} verdict={verdict} onSubmit={press} />
-      {verdict && <Verdict {...{ quiz, question, verdict, lesson }} onOpen={setSheet} onLayout={onVerdictLayout} />}
-      <Announcer text={verdict ? spokenVerdict(quiz, question, verdict) : reviewNews} />
-      <QuizSheets
-        {...{ name: sheet, quiz, question, lesson }}
-        onClose={() => setSheet(null)}
+    <Screen header={header} footer={<MainButton onPress={press} />} scrollProps={scrollProps}>
+      <Item
+        sheet={sheet}
+        onSheet={setSheet}
+        onSubmit={press}
+        onTimeUp={timeUp}
+        onVerdictLayout={onVerdictLayout}
         onLeave={() => leave()}
-        onPractise={() => leave(() => navigation.replace('Practice', { trackId: lesson.trackId }))}
+        onPractise={(trackId) => leave(() => navigation.replace('Practice', { trackId }))}
       />
     </Screen>
   );
 }
 
 export function QuizScreen({ navigation }) {
-  const quiz = useQuiz((state) => state.quiz);
+  const quizId = useQuiz((state) => state.quiz?.id);
 
   // Another browser tab may have finished the quiz.
   useEffect(() => {
-    if (!quiz) navigation.goBack();
-  }, [quiz, navigation]);
+    if (!quizId) navigation.goBack();
+  }, [quizId, navigation]);
 
-  return quiz && <Play key={quiz.id} quiz={quiz} navigation={navigation} />;
+  return quizId ? <Play key={quizId} navigation={navigation} /> : null;
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useT } from '../../utils/i18n.js';
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { RADIUS, useColors } from '../../utils/theme.js';
 import { ContentText } from '../shared/ContentText.js';
 import { Icon } from '../shared/Icon.js';
@@ -25,13 +26,13 @@ export const AnswerCard = memo(function AnswerCard({ text, value, place, languag
       onPress={() => onChoose(value)}
       style={[
         styles.card,
-        {
+        sharedStyle({
           backgroundColor: icon ? colors[`${mark}Tint`] : unmarked,
           borderColor: accent || (mark ? colors.primaryTint : unmarked),
-        },
+        }),
       ]}
     >
-      <View style={[styles.letter, { backgroundColor: accent || (mark ? colors.page : colors.card) }]}>
+      <View style={[styles.letter, sharedStyle({ backgroundColor: accent || (mark ? colors.page : colors.card) })]}>
         {icon ? (
           <View accessible role="img" aria-label={t(mark === 'right' ? 'quiz.rightAnswer' : 'quiz.wrong')}>
             <Icon name={icon} size={20} tone="onPrimary" />

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
@@ -10,7 +10,7 @@ import { Text } from '../shared/Text.js';
 import { Touchable } from '../shared/Touchable.js';
 
 /** Half of a lost Heart, which falls away to its `side` (−1 or 1) as `fall` goes from 0 to 1. */
-function Half({ name, side, fall }) {
+const Half = memo(function Half({ name, side, fall }) {
   const motion = useAnimatedStyle(() => ({
     opacity: 1 - fall.value * fall.value,
     transform: [
@@ -24,7 +24,7 @@ function Half({ name, side, fall }) {
       <Icon name={name} tone="heart" />
     </Animated.View>
   );
-}
+});
 
 function Countdown() {
   const wait = useNextHeart();
@@ -37,7 +37,7 @@ function Countdown() {
 }
 
 /** The Hearts in the quiz's header. One breaks when it is lost, and the icon swells when one returns. */
-export function HeartsCounter({ onPress }) {
+export const HeartsCounter = memo(function HeartsCounter({ onPress }) {
   const t = useT();
   const colors = useColors();
   const hearts = useHearts();
@@ -70,7 +70,7 @@ export function HeartsCounter({ onPress }) {
       <Countdown />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', alignItems: 'center', borderRadius: 99 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { plainText } from '../../../rules/markup.js';
 import { useT } from '../../utils/i18n.js';
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { RADIUS, useColors } from '../../utils/theme.js';
 import { ContentText } from '../shared/ContentText.js';
 import { Icon } from '../shared/Icon.js';
@@ -25,7 +26,7 @@ export function MatchTile({ text, languageCode, link, isSelected, ...props }) {
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       {...props}
-      style={[styles.tile, paint]}
+      style={[styles.tile, sharedStyle(paint)]}
     >
       <ContentText bold centered languageCode={languageCode} targetSize={text.length < 16 ? 'large' : 'body'}>
         {text}

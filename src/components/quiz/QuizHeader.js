@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { stepsOf } from '../../../rules/quiz.js';
+import { useQuiz } from '../../store/quiz.js';
 import { useT } from '../../utils/i18n.js';
 import { useColors } from '../../utils/theme.js';
 import { IconButton } from '../shared/Button.js';
@@ -8,10 +10,10 @@ import { ProgressBar } from '../shared/ProgressBar.js';
 import { Text } from '../shared/Text.js';
 import { HeartsCounter } from './HeartsCounter.js';
 
-export function QuizHeader({ quiz, onQuit, onHeartsPress }) {
+export function QuizHeader({ mode, purpose, onQuit, onHeartsPress }) {
   const t = useT();
   const colors = useColors();
-  const steps = stepsOf(quiz);
+  const steps = useQuiz(useShallow(({ quiz }) => stepsOf(quiz)));
   const names = { preview: 'quiz.preview', review: 'practice.review' };
   return (
     <View style={styles.header}>
@@ -24,11 +26,11 @@ export function QuizHeader({ quiz, onQuit, onHeartsPress }) {
         trackColor="#00000040"
         style={styles.bar}
       />
-      {quiz.mode === 'lesson' ? (
+      {mode === 'lesson' ? (
         <HeartsCounter onPress={onHeartsPress} />
       ) : (
         <Text size="small" bold tone="onHeader">
-          {t(names[quiz.purpose ?? quiz.mode] ?? 'practice.title')}
+          {t(names[purpose ?? mode] ?? 'practice.title')}
         </Text>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { RADIUS, TOUCH, useColors } from '../../utils/theme.js';
 import { ContentText } from '../shared/ContentText.js';
 import { Touchable } from '../shared/Touchable.js';
@@ -11,7 +12,7 @@ export function Tile({ text, languageCode, isUsed, ...props }) {
     ? { backgroundColor: colors.primaryTint, borderColor: colors.primaryTint }
     : { backgroundColor: colors.card, borderColor: colors.outline };
   return (
-    <Touchable disabled={isUsed} aria-hidden={isUsed} {...props} style={[styles.tile, paint]}>
+    <Touchable disabled={isUsed} aria-hidden={isUsed} {...props} style={[styles.tile, sharedStyle(paint)]}>
       <ContentText size="large" centered languageCode={languageCode} style={isUsed && styles.hidden}>
         {text}
       </ContentText>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { plainText } from '../../../rules/markup.js';
 import { runOf } from '../../../rules/quiz.js';
 import { t, useT } from '../../utils/i18n.js';
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { RADIUS, useColors } from '../../utils/theme.js';
 import { Button, IconButton } from '../shared/Button.js';
 import { ContentText } from '../shared/ContentText.js';
@@ -40,7 +41,10 @@ export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
   const run = runOf(quiz);
   const consequences = consequencesOf(quiz, verdict).join(' ');
   return (
-    <View onLayout={onLayout} style={[styles.box, { backgroundColor: colors.card, borderColor: colors[mark] }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.box, sharedStyle({ backgroundColor: colors.card, borderColor: colors[mark] })]}
+    >
       <Inline spread>
         <IconLine icon={MARK_ICONS[mark]} tone={mark} size="large" bold>
           {headlineOf(verdict)}

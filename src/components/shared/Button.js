@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { TOUCH, useColors } from '../../utils/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -22,8 +24,8 @@ export function Button({ mode = 'contained', tone = 'primary', icon, isBusy, dis
       style={[
         styles.button,
         styles[mode],
-        isFilled && { backgroundColor: disabled ? colors.line : colors[tone] },
-        mode === 'outlined' && { borderColor: disabled ? colors.line : colors.outline },
+        isFilled && sharedStyle({ backgroundColor: disabled ? colors.line : colors[tone] }),
+        mode === 'outlined' && sharedStyle({ borderColor: disabled ? colors.line : colors.outline }),
         style,
       ]}
     >
@@ -36,11 +38,13 @@ export function Button({ mode = 'contained', tone = 'primary', icon, isBusy, dis
   );
 }
 
-export const IconButton = ({ icon, label, tone = 'primary', style, ...props }) => (
-  <Touchable aria-label={label} {...props} style={[styles.iconButton, style]}>
-    <Icon name={icon} tone={props.disabled ? 'line' : tone} />
-  </Touchable>
-);
+export const IconButton = memo(function IconButton({ icon, label, tone = 'primary', style, ...props }) {
+  return (
+    <Touchable aria-label={label} {...props} style={[styles.iconButton, style]}>
+      <Icon name={icon} tone={props.disabled ? 'line' : tone} />
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   button: {

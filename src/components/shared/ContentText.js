@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { lineOf, spokenForm } from '../../../rules/scripts.js';
 import { usePreferences } from '../../store/preferences.js';
 import { useSay } from '../../store/voices.js';
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { TYPE, useColors } from '../../utils/theme.js';
 import { fontOf, leadingOf } from '../../utils/typography.js';
 import { Line, Ruby, Run } from './Run.js';
@@ -17,6 +18,16 @@ function Part({ part, font, color, showsFurigana }) {
     </Run>
   );
 }
+
+/** Whether a run looks and reads just as its line does, and so needs no element of its own. */
+const isPlain = ({ script, isTarget, parts, piece }, direction) =>
+  script === 'latin' &&
+  direction === 'ltr' &&
+  !isTarget &&
+  !piece.isBold &&
+  !piece.style &&
+  parts.length === 1 &&
+  !parts[0].reading;
 
 /**
  * One line of course text. `pieces` are `{ text, isBold?, style? }`, for a line whose look changes along the way; the
@@ -43,15 +54,16 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
     hasFurigana,
   );
   const alignment = centered && styles.centered;
-  const aside = { ...fontOf({ points: TYPE.small }), color: tone === 'text' ? colors.muted : color };
+  const aside = sharedStyle({ ...fontOf({ points: TYPE.small }), color: tone === 'text' ? colors.muted : color });
 
   const line = (
     <Line
       direction={direction}
       {...props}
-      style={[fontOf({ points, isBold: bold }), { color }, leading, alignment, style]}
+      style={[sharedStyle({ ...fontOf({ points, isBold: bold }), color, ...leading }), alignment, style]}
     >
       {runs.map((run, index) => {
+        if (runs.length === 1 && isPlain(run, direction)) return run.parts[0].text;
         const { script, language, piece } = run;
         // French in an English sentence would otherwise look like any other word.
         const standsOut = run.isTarget && script === 'latin' && !isAlone && !canTapToHear;
@@ -66,7 +78,7 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
               language={language}
               isIsolated={run.direction !== direction}
               {...(canHear && { role: 'button', onPress: () => say(spokenForm(run)) })}
-              style={[font, { color: runColor }, piece.style]}
+              style={[sharedStyle({ ...font, color: runColor }), piece.style]}
             >
               {run.parts.map((part, place) => (
                 <Part key={place} part={part} font={font} color={runColor} showsFurigana={showsFurigana} />

@@ -2,6 +2,7 @@ import { Text as NativeText, Platform } from 'react-native';
 
 import { scriptOf } from '../../../rules/scripts.js';
 import { useLanguage } from '../../utils/i18n.js';
+import { sharedStyle } from '../../utils/sharedStyle.js';
 import { TYPE, useColors } from '../../utils/theme.js';
 import { fontOf } from '../../utils/typography.js';
 
@@ -18,7 +19,7 @@ export function Text({ size = 'body', tone = 'text', bold = false, centered, hea
     <NativeText
       {...(heading && headingProps(heading))}
       {...props}
-      style={[font, { color: colors[tone] }, centered && { textAlign: 'center' }, style]}
+      style={[sharedStyle({ ...font, color: colors[tone], ...(centered && { textAlign: 'center' }) }), style]}
     >
       {children}
     </NativeText>
