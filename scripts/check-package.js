@@ -22,7 +22,7 @@ const installed = join(folder, 'node_modules/quiz-learning');
 const npm = (args, cwd) => execFileSync('npm', args, { cwd, encoding: 'utf8', env: { ...process.env, HUSKY: '0' } });
 
 function pack() {
-  npm(['pack', '--pack-destination', folder]);
+  npm(['pack', '--loglevel=warn', '--pack-destination', folder]);
   return `./${readdirSync(folder).find((name) => name.endsWith('.tgz'))}`;
 }
 
