@@ -103,6 +103,31 @@ test('bad input gets a 400 that names the field, and changes nothing', async () 
   assert.deepEqual(await allRows(database), before);
 });
 
+test('an empty body counts as none under any content type, and another body must be JSON', async () => {
+  const learner = await newLearner();
+  for (const type of ['application/json', 'text/plain', 'application/x-www-form-urlencoded']) {
+    const { body } = await learner.post('/wallet/refill', '', { 'content-type': type });
+    assert.equal(body.code, 'not_enough_diamonds', type);
+  }
+  assert.equal((await learner.post('/wallet/refill', { id: null })).body.code, 'not_enough_diamonds');
+  const { status, body } = await learner.post('/sync', '{"items":[]}', { 'content-type': 'text/xml' });
+  assert.equal(status, 400);
+  assert.match(body.message, /application\/json/);
+  assert.equal((await learner.get(`/lessons/${'x'.repeat(300)}`)).status, 400);
+});
+
+test('ids of content may be written in capitals', async () => {
+  const learner = await newLearner();
+  const [lesson] = track.lessons;
+  const inCapitals = (value) => JSON.parse(JSON.stringify(value).replace(/[\da-f-]{36}/g, (id) => id.toUpperCase()));
+  const ids = inCapitals([track.id]);
+  assert.equal((await sync(learner, inCapitals(attemptItem(lesson, time.now)))).wallet.xpTotal, 15);
+  assert.deepEqual((await learner.patch('/profile', { followedTrackIds: ids })).body.followedTrackIds, [track.id]);
+  assert.equal((await learner.get(`/catalogue?tracks=${ids}`)).body.tracks.length, 1);
+  assert.equal((await learner.post('/catalogue/outline', { tracks: ids })).body.tracks.length, 1);
+  assert.equal((await learner.post('/catalogue/lessons', inCapitals({ ids: [lesson.id] }))).body.lessons.length, 1);
+});
+
 test('the OpenAPI description has every route, with its body and its need of a token', async () => {
   const { paths } = (await guest.get('/openapi.json')).body;
   for (const { call, url, isPublic } of routes.filter((route) => !route.isHidden)) {

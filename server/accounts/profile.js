@@ -12,7 +12,7 @@ export const PROFILE_CHANGES = z
   .object({
     displayName: z.string().max(1000).trim(),
     dailyGoalXp: z.number(),
-    followedTrackIds: listOf(z.guid(), MAX_FOLLOWED_TRACKS),
+    followedTrackIds: listOf(z.guid().toLowerCase(), MAX_FOLLOWED_TRACKS),
     reminderTime: z.string().nullable(),
     timezone: z.string().refine(isTimeZone, 'Must be an IANA time zone such as Asia/Dhaka'),
   })

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_FOLLOWED_TRACKS } from '../../rules/account.js';
 import { DIFFICULTIES, QUESTION_TYPES, TRACK_KINDS } from '../../rules/content.js';
-import { ID, listOf } from '../http/schemas.js';
+import { CONTENT_ID, listOf } from '../http/schemas.js';
 
 const MAX_LESSONS_AT_ONCE = 50;
 const MAX_KNOWN_PAGES = 20_000;
@@ -58,17 +58,22 @@ export const SCHEMAS = {
   tracks: { summary: 'The published tracks', response: tracksOf(TRACK) },
   catalogue: {
     summary: 'Whole tracks, with an ETag',
-    querystring: z.object({ tracks: z.string().optional().describe('Ids with commas between. Left out, every track') }),
+    querystring: z.object({
+      tracks: z.string().toLowerCase().optional().describe('Ids with commas between. Left out, every track'),
+    }),
     response: tracksWith({ lessons: z.array(LESSON) }),
   },
   outline: {
     summary: 'Tracks down to their lessons, in pages. The pages named in `have` come without their lessons',
-    body: z.object({ tracks: listOf(ID, MAX_FOLLOWED_TRACKS), have: listOf(z.string(), MAX_KNOWN_PAGES).optional() }),
+    body: z.object({
+      tracks: listOf(CONTENT_ID, MAX_FOLLOWED_TRACKS),
+      have: listOf(z.string(), MAX_KNOWN_PAGES).optional(),
+    }),
     response: tracksWith({ pages: z.array(PAGE) }),
   },
   lessons: {
     summary: 'Lessons with their notes and questions',
-    body: z.object({ ids: listOf(ID, MAX_LESSONS_AT_ONCE) }),
+    body: z.object({ ids: listOf(CONTENT_ID, MAX_LESSONS_AT_ONCE) }),
     response: { 200: z.object({ lessons: z.array(LESSON.omit({ order: true })) }) },
   },
 };

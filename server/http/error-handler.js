@@ -14,7 +14,7 @@ function refusalOf(error) {
   if (error.statusCode === 413) return new ApiError(413, 'too_large', 'The request is too large');
   if (error.statusCode === 404) return notFound();
   const isClientFault = error.statusCode >= 400 && error.statusCode < 500;
-  return isClientFault ? new ApiError(error.statusCode, 'invalid_input', error.message) : null;
+  return isClientFault ? new ApiError(400, 'invalid_input', error.message) : null;
 }
 
 /** Replies to every error as `{ code, message }`. The server's own faults are logged, and the client is told no more. */

@@ -7,6 +7,9 @@ export const ID = z
   .max(100)
   .refine((text) => text.isWellFormed() && !text.includes('\0'), 'Holds a character that cannot be stored');
 
+/** The id of a track, lesson or question. Some platforms write every UUID in capitals. */
+export const CONTENT_ID = ID.toLowerCase();
+
 export const INSTANT = z.iso.datetime({ offset: true });
 
 export const DONE = z.object({ ok: z.literal(true) });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { DAILY_GOALS } from '../../rules/account.js';
 import { MAX_LENGTH, MAX_LESSON_QUESTIONS, MAX_OPTIONS, REPORT_REASONS } from '../../rules/content.js';
 import { PROFILE_CHANGES } from '../accounts/profile.js';
-import { ID, INSTANT, listOf } from '../http/schemas.js';
+import { CONTENT_ID, ID, INSTANT, listOf } from '../http/schemas.js';
 
 export const MAX_BATCH = 100;
 // Every question of the longest lesson, and its review.
@@ -17,7 +16,12 @@ const UTC_OFFSET = z
   .min(-14 * 60)
   .max(14 * 60);
 
-const ANSWER = z.object({ questionId: ID, given: GIVEN, isReview: z.boolean().optional(), answeredAt: INSTANT });
+const ANSWER = z.object({
+  questionId: CONTENT_ID,
+  given: GIVEN,
+  isReview: z.boolean().optional(),
+  answeredAt: INSTANT,
+});
 
 // Describing a fault is slow, and a small body can hold 100,000 of them, so the list is cut after the first.
 const answersOf = (answer) =>
@@ -30,23 +34,23 @@ const answersOf = (answer) =>
 const PAYLOADS = {
   attempt: z.object({
     id: ID,
-    lessonId: ID,
+    lessonId: CONTENT_ID,
     revision: REVISION,
     state: z.enum(['completed', 'abandoned']),
     startedAt: INSTANT,
     finishedAt: INSTANT.nullish(),
     utcOffsetMinutes: UTC_OFFSET,
-    dailyGoalXp: z.literal(DAILY_GOALS),
+    dailyGoalXp: z.int().positive(),
     answers: answersOf(ANSWER),
   }),
   practice: z.object({
     id: ID,
     utcOffsetMinutes: UTC_OFFSET,
-    answers: answersOf(ANSWER.extend({ lessonId: ID, revision: REVISION })),
+    answers: answersOf(ANSWER.extend({ lessonId: CONTENT_ID, revision: REVISION })),
   }),
   wallet: z.object({ action: z.literal('refill'), at: INSTANT }),
   profile: PROFILE_CHANGES,
-  report: z.object({ questionId: ID, reason: z.enum(REPORT_REASONS) }),
+  report: z.object({ questionId: CONTENT_ID, reason: z.enum(REPORT_REASONS) }),
 };
 
 const WELL_FORMED_ITEM = z.discriminatedUnion(

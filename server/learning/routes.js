@@ -27,7 +27,7 @@ const SCHEMAS = {
   wallet: { summary: 'The wallet as of now', response: { 200: WALLET } },
   refill: {
     summary: 'Spend Diamonds to refill the Hearts. A repeated id charges once',
-    body: z.object({ id: ID.optional() }).nullish(),
+    body: z.object({ id: ID.nullish() }).nullish(),
     response: { 200: WALLET },
   },
   sync: {

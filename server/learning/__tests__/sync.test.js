@@ -37,7 +37,7 @@ test('a bad item is rejected alone, and is judged afresh when it comes again', a
     [early, 'unknown_revision'],
     [attempt({ answers: [{ ...answers[0], questionId: 'none' }] }), 'unknown_question'],
     [attempt({ answers: [answers[0], ...answers] }), 'repeated_answer'],
-    [attempt({ dailyGoalXp: 1 }), 'invalid_input'],
+    [attempt({ dailyGoalXp: 0 }), 'invalid_input'],
     [attempt({ lessonId: 'a\0b' }), 'invalid_input'],
     [{ ...attempt(), id: 'a\0b' }, 'invalid_input'],
     [practiceItem({ ...lesson, revision: 9 }, time.now, 0), 'unknown_revision'],
@@ -126,4 +126,10 @@ test('a batch holds 50 attempts at the longest lesson, and at most 100 items', a
   assert.deepEqual([tooMany.status, tooMany.body.code], [400, 'invalid_input']);
   const tooLarge = await learner.post('/sync', { items: ['x'.repeat(17 * 2 ** 20)] });
   assert.deepEqual([tooLarge.status, tooLarge.body.code], [413, 'too_large']);
+});
+
+test('the goal bonus follows the goal that an attempt carries, also one that this app does not offer', async () => {
+  const learner = await newLearner();
+  const play = async (dailyGoalXp) => (await sync(learner, attemptItem(lesson, time.now, { dailyGoalXp }))).wallet;
+  assert.deepEqual([(await play(1000)).diamonds, (await play(25)).diamonds, (await play(1)).diamonds], [2, 14, 16]);
 });
