@@ -28,6 +28,11 @@ export class Ledger {
     this.#wallet = wallet;
   }
 
+  /** The instant at which the Hearts last changed, as of the lock. */
+  get heartsChangedAt() {
+    return this.#wallet.heartsChangedAt;
+  }
+
   /** Why a refill at the instant `at` is refused, or null. */
   async refillRefusal(at) {
     const { hearts } = heartsAt(await replayUntil(this.#trx, this.#userId, at), at);

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { toIso } from '../../rules/time.js';
 import { revisionReader } from '../catalogue/revisions.js';
-import { ApiError } from '../errors.js';
 import { ID, listOf } from '../http/schemas.js';
 import { ITEM, MAX_BATCH } from './items.js';
 import { PROGRESS, readProgress } from './progress.js';
-import { applyItems } from './sync.js';
+import { applyItems, refillNow } from './sync.js';
 import { WALLET, readWallet, shownWallet } from './wallets.js';
 
 // Holds 50 attempts at a 200-question lesson, with every answer typed, wrong and reviewed.
 const SYNC_BODY_LIMIT = 16 * 2 ** 20;
-const REFILL_REFUSALS = { not_enough_diamonds: 'Not enough Diamonds', hearts_full: 'Hearts are already full' };
 
 const CURSOR = z.string().max(200);
 
@@ -50,14 +47,9 @@ export async function learningRoutes(app) {
     shownWallet(await readWallet(database.db, user.id), user, clock()),
   );
 
-  app.post('/wallet/refill', { schema: SCHEMAS.refill }, async ({ user, body }) => {
-    const now = clock();
-    const item = { id: body?.id ?? randomUUID(), table: 'wallet', payload: { at: toIso(now) } };
-    const { results, wallet } = await applyItems(stores, user, [item], now);
-    const [{ code }] = results;
-    if (code) throw new ApiError(409, code, REFILL_REFUSALS[code]);
-    return wallet;
-  });
+  app.post('/wallet/refill', { schema: SCHEMAS.refill }, ({ user, body }) =>
+    refillNow(database, user, body?.id ?? randomUUID(), clock()),
+  );
 
   app.post('/sync', { schema: SCHEMAS.sync, bodyLimit: SYNC_BODY_LIMIT }, async ({ user, body: { items, since } }) => {
     const reply = await applyItems(stores, user, items, clock());

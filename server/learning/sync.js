@@ -1,9 +1,12 @@
 import { changeProfile } from '../accounts/profile.js';
+import { ApiError } from '../errors.js';
 import { ID } from '../http/schemas.js';
 import { wasApplied } from './facts.js';
 import { judgeItem } from './judge.js';
 import { Ledger } from './ledger.js';
 import { shownWallet } from './wallets.js';
+
+const REFILL_REFUSALS = { not_enough_diamonds: 'Not enough Diamonds', hearts_full: 'Hearts are already full' };
 
 const storeReport = (trx, userId, { questionId, reason }, createdAt) =>
   trx
@@ -39,3 +42,17 @@ export async function applyItems({ database, revisionOf }, user, items, now) {
     return { results, wallet: shownWallet(await ledger.save(), { id: user.id, timezone }, now) };
   });
 }
+
+/** Refills the Hearts as they stand, unless `id` was applied before, and gives the wallet. */
+export const refillNow = (database, user, id, now) =>
+  database.write(async (trx) => {
+    const ledger = await Ledger.open(trx, user.id, now);
+    if (!(await wasApplied(trx, user.id, { id }))) {
+      // A request that read the clock later may have had the lock first. Dated before it, this refill would not see it.
+      const at = Math.max(now, ledger.heartsChangedAt);
+      const code = await ledger.refillRefusal(at);
+      if (code) throw new ApiError(409, code, REFILL_REFUSALS[code]);
+      await ledger.add(id, { kind: 'refill', id, at });
+    }
+    return shownWallet(await ledger.save(), user, now);
+  });

@@ -121,3 +121,13 @@ test('of two phones that spend the same 50 Diamonds, the first to arrive pays', 
   const { outcomes, wallet } = await sync(learner, refillItem(time.now - MINUTE));
   assert.deepEqual([outcomes, wallet.diamonds], [['not_enough_diamonds'], 0]);
 });
+
+test('two refills at once charge once, also when the one that read the clock first is served second', async (t) => {
+  const { time, learner, emptyHearts, wallet } = await setUp(t);
+  await emptyHearts(100);
+  time.now += MINUTE;
+  assert.equal((await learner.post('/wallet/refill')).status, 200);
+  time.now -= 1;
+  assert.equal((await learner.post('/wallet/refill')).body.code, 'hearts_full');
+  assert.equal((await wallet()).diamonds, 50);
+});
