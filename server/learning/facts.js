@@ -28,10 +28,12 @@ export function factOfRow({ kind, id, body }) {
   return fact;
 }
 
+const COLUMNS = ['number', 'itemId', 'id', 'kind', 'receivedAt', 'body'];
+
 const insertRow = prepared((db) =>
   db
     .insertInto('facts')
-    .values(placeholdersFor(['userId', 'number', 'itemId', 'id', 'kind', 'receivedAt', 'lastHeartEventAt', 'body']))
+    .values(placeholdersFor(['userId', ...COLUMNS, 'firstHeartEventAt', 'lastHeartEventAt']))
     .onConflict((conflict) => conflict.doNothing())
     .returning('number'),
 );
@@ -39,10 +41,12 @@ const insertRow = prepared((db) =>
 /** Stores a fact as the learner's `number`th. Gives false, and stores nothing, if it or its item is there already. */
 export async function insertFact(trx, { userId, number, itemId, receivedAt }, fact) {
   const { kind, id, ...rest } = fact;
-  const times = heartEventsOf(fact).map(({ at }) => at);
-  const lastHeartEventAt = times.length ? Math.max(...times) : null;
+  const times = heartEventsOf(fact)
+    .map(({ at }) => at)
+    .sort((a, b) => a - b);
+  const span = { firstHeartEventAt: times[0] ?? null, lastHeartEventAt: times.at(-1) ?? null };
   const body = JSON.stringify({ ...rest, answers: fact.answers?.map(packAnswer(fact)) });
-  const inserted = await insertRow(trx, { userId, number, itemId, id, kind, receivedAt, lastHeartEventAt, body });
+  const inserted = await insertRow(trx, { userId, number, itemId, id, kind, receivedAt, body, ...span });
   return inserted.length > 0;
 }
 
@@ -59,7 +63,7 @@ export const wasApplied = async (db, userId, { id: itemId, table, payload }) =>
 export const factsFrom = prepared((db, $) =>
   db
     .selectFrom('facts')
-    .select(['number', 'itemId', 'id', 'kind', 'receivedAt', 'body'])
+    .select(COLUMNS)
     .where('userId', '=', $.userId)
     .where('number', '>=', $.number)
     .orderBy('number'),

@@ -24,8 +24,11 @@ export const canFold = ({ heartsChangedAt }, events) =>
 
 const withHeartEvents = (db, $) => db.selectFrom('facts').where('userId', '=', $.userId);
 
-const findSince = prepared((db, $) =>
-  withHeartEvents(db, $).select(['number', 'kind', 'id', 'body']).where('lastHeartEventAt', '>=', $.since),
+const findBetween = prepared((db, $) =>
+  withHeartEvents(db, $)
+    .select(['number', 'kind', 'id', 'body'])
+    .where('lastHeartEventAt', '>=', $.since)
+    .where('firstHeartEventAt', '<=', $.until),
 );
 
 const findLatest = prepared((db, $) =>
@@ -41,7 +44,7 @@ export async function replayUntil(trx, userId, until) {
   for (let reach = 2 * QUIET_PERIOD; ; reach *= 4) {
     const since = until - reach;
     // Sorted here, because asking SQLite for this order makes it walk all of the learner's facts.
-    const rows = (await findSince(trx, { userId, since })).sort((a, b) => a.number - b.number);
+    const rows = (await findBetween(trx, { userId, since, until })).sort((a, b) => a.number - b.number);
     const events = rows
       .flatMap((row) => heartEventsOf(factOfRow(row)))
       .filter(({ at }) => at >= since && at <= until)

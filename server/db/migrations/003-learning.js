@@ -33,11 +33,14 @@ export async function createLearningTables(db) {
     .addColumn('id', 'text', required)
     .addColumn('kind', 'text', required)
     .addColumn('receivedAt', 'bigint', required)
+    .addColumn('firstHeartEventAt', 'bigint')
     .addColumn('lastHeartEventAt', 'bigint')
     .addColumn('body', 'text', required)
     .addPrimaryKeyConstraint('facts_key', ['userId', 'number'])
     .addUniqueConstraint('facts_item', ['userId', 'itemId'])
     .addUniqueConstraint('facts_identity', ['userId', 'kind', 'id'])
     .execute();
-  await createIndex(db, 'facts', ['userId', 'lastHeartEventAt']).where('lastHeartEventAt', 'is not', null).execute();
+  await createIndex(db, 'facts', ['userId', 'lastHeartEventAt', 'firstHeartEventAt'])
+    .where('lastHeartEventAt', 'is not', null)
+    .execute();
 }

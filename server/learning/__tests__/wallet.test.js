@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { heartsAt } from '../../../rules/hearts.js';
 import { DAY, MINUTE, toIso } from '../../../rules/time.js';
 import { attemptItem, refillItem, seedTrack, setWallet, sync } from '../../__tests__/content.js';
 import { serverFor } from '../../__tests__/helpers.js';
+import { replayUntil } from '../hearts.js';
 
 async function setUp(t, options) {
   const server = await serverFor(t, options);
@@ -130,4 +132,19 @@ test('two refills at once charge once, also when the one that read the clock fir
   time.now -= 1;
   assert.equal((await learner.post('/wallet/refill')).body.code, 'hearts_full');
   assert.equal((await wallet()).diamonds, 50);
+});
+
+test('an old refill is judged by the facts around its own time, and reads no later ones', async (t) => {
+  const { database, time, learner, lesson, play } = await setUp(t);
+  const start = time.now;
+  const slow = attemptItem(lesson, start, { wrong: 2 });
+  time.now += DAY;
+  slow.payload.answers[1].answeredAt = toIso(time.now);
+  await sync(learner, slow);
+  await play({ wrong: 1 });
+  await setWallet(database, learner.id, { diamonds: 50 });
+  await database.write((trx) => trx.updateTable('facts').set({ body: 'unreadable' }).where('number', '=', 2).execute());
+  const heartsAfter = async (wait) => heartsAt(await replayUntil(database.db, learner.id, start + wait), start + wait);
+  assert.deepEqual([(await heartsAfter(MINUTE)).hearts, (await heartsAfter(30 * MINUTE)).hearts], [4, 5]);
+  assert.deepEqual((await sync(learner, refillItem(start + 30 * MINUTE))).outcomes, ['hearts_full']);
 });
