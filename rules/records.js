@@ -8,11 +8,12 @@ const NO_RECORD = { best: null, reviews: {} };
 
 const beats = (score, best) => !best || score.correctFirstTry * best.total > best.correctFirstTry * score.total;
 
-/** The best score per lesson and the history per question that some facts hold. */
-export function progressOf(facts) {
+/** `progressOf` for facts that come one by one: `add(fact)` for each, then `finish()`. */
+export function progressCollector() {
   const lessons = new Map();
   const reviews = new Map();
-  for (const fact of facts) {
+
+  function add(fact) {
     if (isCompleted(fact) && beats(fact, lessons.get(fact.lessonId))) {
       lessons.set(fact.lessonId, { lessonId: fact.lessonId, correctFirstTry: fact.correctFirstTry, total: fact.total });
     }
@@ -22,8 +23,20 @@ export function progressOf(facts) {
       reviews.get(questionId).history.push([answeredAt, fact.utcOffsetMinutes, isCorrect ? 1 : 0]);
     }
   }
-  for (const review of reviews.values()) review.history = mergeHistories([], review.history);
-  return { lessons: [...lessons.values()], reviews: [...reviews.values()] };
+
+  function finish() {
+    for (const review of reviews.values()) review.history = mergeHistories([], review.history);
+    return { lessons: [...lessons.values()], reviews: [...reviews.values()] };
+  }
+
+  return { add, finish };
+}
+
+/** The best score per lesson and the history per question that some facts hold. */
+export function progressOf(facts) {
+  const { add, finish } = progressCollector();
+  for (const fact of facts) add(fact);
+  return finish();
 }
 
 /**

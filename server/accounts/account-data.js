@@ -1,7 +1,8 @@
 import { toIso } from '../../rules/time.js';
 import { readDays } from '../learning/days.js';
-import { factOfRow, factsFrom } from '../learning/facts.js';
+import { factOfRow, factRows } from '../learning/facts.js';
 import { readWallet, shownWallet } from '../learning/wallets.js';
+import { forEachInTurns } from '../pacing.js';
 import { readProfile } from './profile.js';
 import { forgetTries } from './throttle.js';
 
@@ -17,19 +18,23 @@ const withIsoTimes = (record) =>
 export async function exportAccount(database, user, now) {
   const userId = user.id;
   const own = (trx, table, columns) => trx.selectFrom(table).select(columns).where('userId', '=', userId).execute();
-  const { rows, reports, sessions, ...rest } = await database.read(async (trx) => ({
+  const { profile, wallet, dailyXp, reports, sessions } = await database.read(async (trx) => ({
     profile: await readProfile(trx, userId),
-    wallet: shownWallet(await readWallet(trx, userId), user, now),
+    wallet: await readWallet(trx, userId),
     dailyXp: await readDays(trx, userId),
-    rows: await factsFrom(trx, { userId, number: 1 }),
     reports: await own(trx, 'question_reports', ['questionId', 'reason', 'createdAt']),
     sessions: await own(trx, 'sessions', ['expiresAt']),
   }));
-  const facts = rows.map((row) => withIsoTimes({ ...factOfRow(row), receivedAt: row.receivedAt }));
+  const facts = [];
+  await forEachInTurns(factRows(database.db, userId, 1, wallet.factCount), (row) =>
+    facts.push(withIsoTimes({ ...factOfRow(row), receivedAt: row.receivedAt })),
+  );
   const ofKind = (kind) => facts.filter((fact) => fact.kind === kind);
   return {
     exportedAt: toIso(now),
-    ...rest,
+    profile,
+    wallet: shownWallet(wallet, user, now),
+    dailyXp,
     attempts: ofKind('attempt'),
     practice: ofKind('practice'),
     refills: ofKind('refill'),

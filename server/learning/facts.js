@@ -1,5 +1,8 @@
 import { heartEventsOf } from '../../rules/hearts.js';
+import { accountDeleted } from '../accounts/sessions.js';
 import { placeholdersFor, prepared } from '../db/prepared.js';
+
+const PAGE_FACTS = 100;
 
 // Answers are stored as lists, and name their lesson only in practice. That more than halves a row.
 const packAnswer = (fact) => (answer) => [
@@ -59,12 +62,27 @@ const findApplied = prepared((db, $) => {
 export const wasApplied = async (db, userId, { id: itemId, table, payload }) =>
   (await findApplied(db, { userId, itemId, kind: table ?? '', id: payload?.id ?? '' })).length > 0;
 
-/** The rows of `{ userId }` from `{ number }` on, in order of arrival. */
-export const factsFrom = prepared((db, $) =>
+const findRows = prepared((db, $) =>
   db
     .selectFrom('facts')
     .select(COLUMNS)
     .where('userId', '=', $.userId)
-    .where('number', '>=', $.number)
+    .where((eb) => eb.between('number', $.first, $.last))
     .orderBy('number'),
 );
+
+/** A page of a learner's rows in order of arrival, from the number `first` and not past `last`. */
+export const readFactPage = (db, userId, first, last) =>
+  findRows(db, { userId, first, last: Math.min(last, first + PAGE_FACTS - 1) });
+
+/**
+ * The rows numbered `first` to `last`, read a page at a time. They need no transaction, since a stored fact never
+ * changes: with a wallet's `factCount` as `last`, they are exactly the facts that this wallet holds.
+ */
+export async function* factRows(db, userId, first, last) {
+  for (let number = first; number <= last; number += PAGE_FACTS) {
+    const rows = await readFactPage(db, userId, number, last);
+    if (!rows.length) throw accountDeleted();
+    yield* rows;
+  }
+}

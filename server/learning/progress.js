@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
-import { progressOf } from '../../rules/records.js';
+import { progressCollector } from '../../rules/records.js';
 import { dueAtOf } from '../../rules/schedule.js';
 import { toIso } from '../../rules/time.js';
 import { isCompleted } from '../../rules/wallet.js';
 import { PROFILE, readProfile } from '../accounts/profile.js';
 import { shortHash } from '../hashing.js';
 import { INSTANT } from '../http/schemas.js';
+import { forEachInTurns } from '../pacing.js';
 import { readDays } from './days.js';
-import { factOfRow, factsFrom } from './facts.js';
+import { factOfRow, factRows, readFactPage } from './facts.js';
 import { WALLET, readWallet, walletOfRow } from './wallets.js';
 
 export const PROGRESS = z.object({
@@ -32,31 +33,54 @@ export const PROGRESS = z.object({
 // A cursor names the last fact and its arrival, since after a restore from a backup its number means another fact.
 const cursorOf = (userId, row) => `${row?.number ?? 0}.${shortHash(`${userId}/${row?.itemId}/${row?.receivedAt}`)}`;
 
-/** The facts stored after the cursor `since`, or all of them if it is not this database's. */
-async function readFacts(trx, userId, since) {
+/** The first page of facts after the cursor `since`, or of all if it is not this database's. `lastRow` ends it. */
+async function readFirstPage(trx, userId, since, factCount) {
   const number = Number(/^(\d{1,9})\./.exec(since)?.[1] ?? 0);
-  const rows = await factsFrom(trx, { userId, number });
+  const rows = await readFactPage(trx, userId, number, factCount);
   const isKnown = since === cursorOf(userId, number ? rows[0] : undefined);
-  if (number && !isKnown) return readFacts(trx, userId, '');
-  const facts = rows.slice(number ? 1 : 0).map(factOfRow);
-  return { facts, isWhole: !isKnown, cursor: cursorOf(userId, rows.at(-1)) };
+  if (number && !isKnown) return readFirstPage(trx, userId, '', factCount);
+  return { facts: rows.slice(number ? 1 : 0).map(factOfRow), isWhole: !isKnown, lastRow: rows.at(-1) };
 }
 
-async function readTouchedDays(trx, userId, facts) {
-  const dates = new Set(facts.filter(isCompleted).map(({ date }) => date));
-  if (!dates.size) return [];
-  return (await readDays(trx, userId, [...dates].sort()[0])).filter(({ date }) => dates.has(date));
+/** All that can change, in one view. Where more pages follow, any date may be touched, so all are read. */
+async function readStart(trx, userId, since) {
+  const profile = await readProfile(trx, userId);
+  const wallet = await readWallet(trx, userId);
+  const page = await readFirstPage(trx, userId, since, wallet.factCount);
+  const nextNumber = (page.lastRow?.number ?? 0) + 1;
+  const dates = page.facts.filter(isCompleted).map(({ date }) => date);
+  const from = nextNumber <= wallet.factCount ? '' : dates.sort()[0];
+  const days = from === undefined ? [] : await readDays(trx, userId, from);
+  return { ...page, nextNumber, profile, wallet, days };
 }
 
 /** All that a phone needs of a learner's progress, or only what is new since a cursor. */
 export async function readProgress(database, userId, since, now) {
-  const { facts, ...snapshot } = await database.read(async (trx) => {
-    const profile = await readProfile(trx, userId);
-    const storedWallet = walletOfRow(await readWallet(trx, userId));
-    const found = await readFacts(trx, userId, since);
-    return { ...found, dailyXp: await readTouchedDays(trx, userId, found.facts), storedWallet, profile };
+  const start = await database.read((trx) => readStart(trx, userId, since));
+  const { profile, wallet, days, isWhole } = start;
+  const collector = progressCollector();
+  const touchedDates = new Set();
+  function add(fact) {
+    collector.add(fact);
+    if (isCompleted(fact)) touchedDates.add(fact.date);
+  }
+
+  let { lastRow } = start;
+  start.facts.forEach(add);
+  await forEachInTurns(factRows(database.db, userId, start.nextNumber, wallet.factCount), (row) => {
+    add(factOfRow(row));
+    lastRow = row;
   });
-  const { lessons, reviews } = progressOf(facts);
-  if (snapshot.isWhole) for (const review of reviews) review.dueAt = toIso(dueAtOf(review.history));
-  return { lessons, reviews, ...snapshot, serverTime: now };
+  const { lessons, reviews } = collector.finish();
+  if (isWhole) await forEachInTurns(reviews, (review) => (review.dueAt = toIso(dueAtOf(review.history))));
+  return {
+    lessons,
+    reviews,
+    dailyXp: days.filter(({ date }) => touchedDates.has(date)),
+    storedWallet: walletOfRow(wallet),
+    profile,
+    cursor: cursorOf(userId, lastRow),
+    isWhole,
+    serverTime: now,
+  };
 }

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { DAY, MINUTE, dateAt } from '../../../rules/time.js';
 import { attemptItem, practiceItem, seedTrack, sync } from '../../__tests__/content.js';
 import { startServer } from '../../__tests__/helpers.js';
+import { readProgress } from '../progress.js';
 
 const { database, time, newLearner, close } = await startServer();
 const { lessons } = await seedTrack(database, { lessons: 2 });
@@ -64,4 +65,35 @@ test("a cursor that is not this learner's or this database's gives everything", 
   for (const since of [(await progress(other)).cursor, '7.abc', '99999999999999999999.x', 'nonsense']) {
     assert.deepEqual(await progress(learner, since), whole);
   }
+});
+
+/** A learner with one perfect attempt on each of `count` days, and the cursor after the first `early` of them. */
+async function withLongHistory(count, early) {
+  const learner = await newLearner();
+  const items = Array.from({ length: count }, (_, day) => attemptItem(lessons[0], time.now + day * DAY));
+  time.now += count * DAY;
+  const { cursor } = (await learner.post('/sync', { items: items.splice(0, early), since: '' })).body.progress;
+  while (items.length) await sync(learner, ...items.splice(0, 100));
+  return { learner, cursor };
+}
+
+/** `database`, on which `interrupt` runs just after each consistent read. */
+const interrupted = (interrupt) => ({ ...database, read: (work) => database.read(work).finally(interrupt) });
+
+test('a history of several pages comes whole, from a cursor and in an export', async () => {
+  const { learner, cursor } = await withLongHistory(170, 20);
+  const sizesOf = ({ dailyXp, reviews }) => [dailyXp.length, reviews[0].history.length];
+  const [whole, later] = [await progress(learner), await progress(learner, cursor)];
+  assert.deepEqual([sizesOf(whole), sizesOf(later), later.cursor], [[170, 170], [150, 150], whole.cursor]);
+  assert.equal((await learner.get('/account/export')).body.attempts.length, 170);
+});
+
+test('an upload between two pages is left for the next cursor, and a deletion is reported', async () => {
+  const { learner } = await withLongHistory(120, 1);
+  const before = await progress(learner);
+  const upload = () => sync(learner, attemptItem(lessons[1], time.now));
+  assert.deepEqual(await readProgress(interrupted(upload), learner.id, '', time.now), before);
+  assert.equal((await progress(learner, before.cursor)).lessons[0].lessonId, lessons[1].id);
+  const deleting = interrupted(() => learner.delete('/account'));
+  await assert.rejects(readProgress(deleting, learner.id, '', time.now), { code: 'account_deleted' });
 });
