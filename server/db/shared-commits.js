@@ -1,4 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+
+export const LOCK_WAIT = 30_000;
+const LOCK_RETRY = 10;
 
 /**
  * Runs the SQLite writes that arrive together in one transaction, so that they share one flush to disk.
@@ -8,6 +11,19 @@ export function sharedCommits({ connection, prepare, kysely }) {
   const run = (text) => prepare(text).run();
   let waiting = [];
   let draining = null;
+
+  // SQLite's own wait for another process, such as an import, would stop this one, reads included.
+  connection.pragma('busy_timeout = 0');
+  async function begin() {
+    for (let waited = 0; ; waited += LOCK_RETRY) {
+      try {
+        return run('BEGIN IMMEDIATE');
+      } catch (error) {
+        if (!error.code?.startsWith('SQLITE_BUSY') || waited >= LOCK_WAIT) throw error;
+        await sleep(LOCK_RETRY);
+      }
+    }
+  }
 
   async function tryJob({ work, resolve, reject }) {
     run('SAVEPOINT job');
@@ -26,7 +42,7 @@ export function sharedCommits({ connection, prepare, kysely }) {
 
   async function commit(jobs) {
     try {
-      run('BEGIN IMMEDIATE');
+      await begin();
       const replies = [];
       for (const job of jobs) replies.push(await tryJob(job));
       run('COMMIT');

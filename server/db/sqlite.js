@@ -5,11 +5,9 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { OperatorError } from '../errors.js';
-import { sharedCommits } from './shared-commits.js';
+import { LOCK_WAIT, sharedCommits } from './shared-commits.js';
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'quiz-learning.sqlite');
-
-const LOCK_WAIT = 30_000;
 
 function connect(file, pragmas) {
   const connection = new Sqlite(file, { timeout: LOCK_WAIT });

@@ -1,8 +1,11 @@
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { allRows, createStorage, runCli, serverFor } from '../../__tests__/helpers.js';
+import { sqliteFileIn } from '../sqlite.js';
 
 const addThrottle = (trx, action) =>
   trx.insertInto('throttles').values({ emailHash: '', action, count: 1, expiresAt: 0 }).execute();
@@ -55,4 +58,17 @@ test('several processes can migrate an empty database at once', async (t) => {
   t.after(remove);
   const runs = await Promise.all([1, 2, 3, 4].map(() => runCli(['grant-editor', 'nobody@example.com'], env)));
   for (const { stderr } of runs) assert.match(stderr, /^No account has the address/);
+});
+
+test('while another process writes to the SQLite file, reads are served and writes wait their turn', async (t) => {
+  const { database, env, newLearner } = await serverFor(t, { env: { DATABASE_URL: '' } });
+  const learner = await newLearner();
+  await learner.get('/wallet');
+  const other = new Sqlite(sqliteFileIn(env.DATA_DIR)).exec('BEGIN IMMEDIATE');
+  const waiting = database.write((trx) => addThrottle(trx, 'waited'));
+  await nextTurn();
+  assert.equal((await learner.get('/wallet')).status, 200);
+  other.exec('COMMIT').close();
+  await waiting;
+  assert.equal((await allRows(database)).throttles[0].action, 'waited');
 });
