@@ -65,7 +65,7 @@ async function holdsPublished(trx, topKind, id) {
   return false;
 }
 
-/** Deletes a draft with all that it holds. Learners never saw any of it, so there is nothing to announce. */
+/** Deletes a draft with all that it holds. Learners never saw any of it, but its siblings' `order` moves. */
 export async function deleteItem(trx, kind, id) {
   const item = await readItem(trx, kind, id);
   if (item.wasPublished || (await holdsPublished(trx, kind, id))) {
@@ -73,4 +73,5 @@ export async function deleteItem(trx, kind, id) {
   }
   await move(trx, kind, item, Infinity);
   await trx.deleteFrom(kind).where('id', '=', id).execute();
+  await announce(trx, kind, item);
 }

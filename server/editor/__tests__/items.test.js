@@ -129,3 +129,13 @@ test('a full lesson takes no more questions', async () => {
   const { status, body } = await editor.post('/questions', { lessonId: lessons[0].id, ...questionFields(1) });
   assert.deepEqual([status, body.code], [409, 'lesson_full']);
 });
+
+test('the catalogue shows the order that deleting a draft leaves', async () => {
+  const track = await seedTrack(server.database);
+  const { body: draft } = await editor.post('/subjects', { trackId: track.id, title: 'Heat' });
+  await editor.patch(`/subjects/${draft.id}`, { order: 0 });
+  const shownOrder = async () => (await editor.get(`/catalogue?tracks=${track.id}`)).body.tracks[0].subjects[0].order;
+  assert.equal(await shownOrder(), 1);
+  await editor.delete(`/subjects/${draft.id}`);
+  assert.equal(await shownOrder(), 0);
+});
