@@ -27,7 +27,7 @@ export function keysOf(answer, options) {
   const text = textIndex(answer, options);
   const fit = (index) => {
     const isOption = index >= 0 && index < options.length;
-    return isOption && (!rest || index === textIndex(rest, options)) ? index : -1;
+    return isOption && (!rest || index === text || index === textIndex(rest, options)) ? index : -1;
   };
   const number = /^\d+$/.test(label) ? Number(label) : NaN;
   return { letter: fit(letterIndex(label)), position: fit(number - 1), index: fit(number), text };

@@ -24,6 +24,11 @@ describe('the answer column', () => {
     });
   }
 
+  test('reads a lettered option copied whole, among bare letters', async () => {
+    const lettered = CITIES.map((city, index) => `${'ABCD'[index]}) ${city}`);
+    assert.deepEqual((await read(withAnswers(lettered, ['B) Khulna', 'D', 'a']))).keys, ['Khulna', 'Rangpur', 'Dhaka']);
+  });
+
   test('imports nothing when two readings fit every row, until the editor chooses', async () => {
     const file = withAnswers(['2', '3', '4', '1'], ['1', '3']);
     const { questions, problems, messages, layout } = await read(file);
