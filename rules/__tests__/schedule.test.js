@@ -90,3 +90,10 @@ test('the best score is the highest share, also when the lesson has changed leng
   const scores = [attemptFact({ correctFirstTry: 5, total: 10 }), attemptFact({ correctFirstTry: 2, total: 3 })];
   assert.deepEqual(recordsAfter([scores, [scores[0]]]).lesson.best, { correctFirstTry: 2, total: 3 });
 });
+
+test('a miss is due the next day, also beside a right answer at the same instant', () => {
+  const [right, miss] = [[[NOON, 0, 1]], [[NOON, 0, 0]]];
+  for (const history of [mergeHistories(right, miss), mergeHistories(miss, right)]) {
+    assert.equal(dueAtOf(history), startOfDay(dayAt(NOON, 0) + 1, 0));
+  }
+});
