@@ -6,11 +6,13 @@ import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/Dar
 import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme.js';
 
 import { needsOnboarding } from '../../rules/account.js';
+import { ErrorBoundary } from '../components/shared/ErrorBoundary.js';
 import { Icon } from '../components/shared/Icon.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Failed, Loading } from '../components/shared/States.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
 import { openAccount } from '../store/account.js';
+import { dropQuiz } from '../store/quiz.js';
 import { syncNow, useSync } from '../store/sync.js';
 import { useSession } from '../store/session.js';
 import { loadVoices } from '../store/voices.js';
@@ -75,7 +77,9 @@ export function LearnerApp({ account }) {
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       {state.isOpen ? (
-        <OpenAccount />
+        <ErrorBoundary onRestart={dropQuiz}>
+          <OpenAccount />
+        </ErrorBoundary>
       ) : (
         <Waiting error={state.error} onRetry={() => setState({ round: state.round + 1 })} />
       )}

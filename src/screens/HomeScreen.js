@@ -9,12 +9,21 @@ import { PracticeCard } from '../components/practice/PracticeCard.js';
 import { HeartsSheet } from '../components/quiz/HeartsPanel.js';
 import { Button, IconButton } from '../components/shared/Button.js';
 import { Screen } from '../components/shared/Screen.js';
-import { Empty } from '../components/shared/States.js';
+import { Empty, Failed, Loading } from '../components/shared/States.js';
 import { Text } from '../components/shared/Text.js';
+import { catchUp } from '../store/account.js';
 import { refreshCatalogue, useCatalogue } from '../store/catalogue.js';
 import { lessonToContinue, useNextLessons } from '../store/launch.js';
 import { useWallet } from '../store/wallet.js';
 import { useT } from '../utils/i18n.js';
+
+/** With `isUnknown` the learner follows tracks, of which this device has not heard yet. */
+function NoTracks({ isUnknown }) {
+  const t = useT();
+  const error = useCatalogue((state) => state.publishedError);
+  if (!isUnknown) return <Empty title={t('home.noTracks')} body={t('home.noTracksHint')} />;
+  return error ? <Failed error={error} onRetry={catchUp} /> : <Loading />;
+}
 
 export function HomeScreen({ navigation }) {
   const t = useT();
@@ -65,7 +74,9 @@ export function HomeScreen({ navigation }) {
       {awaited.map((track) => (
         <BareTrackCard key={track.id} track={track} />
       ))}
-      {!upcoming.length && !awaited.length && <Empty title={t('home.noTracks')} body={t('home.noTracksHint')} />}
+      {!upcoming.length && !awaited.length && (
+        <NoTracks isUnknown={!published && profile.followedTrackIds.length > 0} />
+      )}
       <Button mode="outlined" icon="plus" onPress={go('FollowedTracks')}>
         {t('home.addTracks')}
       </Button>

@@ -1,18 +1,18 @@
 import { PERFECT_BONUS_XP } from '../../rules/rewards.js';
 import { lessonState } from '../../rules/unlocking.js';
 import { RefillButton } from '../components/quiz/HeartsPanel.js';
+import { useBeginQuiz } from '../components/quiz/useBeginQuiz.js';
 import { Button } from '../components/shared/Button.js';
 import { DifficultyBadge } from '../components/shared/DifficultyBadge.js';
 import { IconLine, Inline } from '../components/shared/Inline.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Empty } from '../components/shared/States.js';
 import { Text } from '../components/shared/Text.js';
-import { useAction } from '../components/shared/useAction.js';
 import { LessonNotes } from '../components/track/LessonNotes.js';
 import { bestText, opensAfterText } from '../components/track/LessonRow.js';
 import { useLessonPlace } from '../store/catalogue.js';
 import { useHearts, useNextHeart } from '../store/clock.js';
-import { beginLesson } from '../store/launch.js';
+import { planLesson } from '../store/launch.js';
 import { useWallet } from '../store/wallet.js';
 import { countdownText, useT } from '../utils/i18n.js';
 
@@ -33,7 +33,7 @@ function Actions({ place: { track, subject, index }, navigation }) {
   const hasHearts = useHearts() > 0;
   const lesson = subject.lessons[index];
   const isLocked = useWallet(({ records }) => lessonState(records, subject.lessons, index) === 'locked');
-  const start = useAction(() => beginLesson(lesson.id).then(() => navigation.replace('Quiz')));
+  const start = useBeginQuiz(() => planLesson(lesson.id), { onBegun: () => navigation.replace('Quiz') });
   const practise = (difficulty) => navigation.navigate('Practice', { trackId: track.id, difficulty });
 
   if (isLocked) {

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { REVIEW_SITTING, matchingLessons, questionCountOf } from '../../rules/plans.js';
 import { PracticeCard } from '../components/practice/PracticeCard.js';
 import { PracticeForm } from '../components/practice/PracticeForm.js';
+import { useBeginQuiz } from '../components/quiz/useBeginQuiz.js';
 import { Button } from '../components/shared/Button.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Select } from '../components/shared/Select.js';
 import { Empty } from '../components/shared/States.js';
 import { Text } from '../components/shared/Text.js';
-import { useAction } from '../components/shared/useAction.js';
-import { beginPractice, useNextLessons, usePlayable } from '../store/launch.js';
+import { planPractice, useNextLessons, usePlayable } from '../store/launch.js';
 import { useT } from '../utils/i18n.js';
 
 export function PracticeScreen({ navigation, route }) {
@@ -29,7 +29,7 @@ export function PracticeScreen({ navigation, route }) {
   const lessons = usePlayable(track ? [track] : []);
   const count = questionCountOf(matchingLessons(lessons, choice));
   const openQuiz = () => navigation.replace('Quiz');
-  const start = useAction(() => beginPractice(lessons, { ...choice, trackId: track.id }).then(openQuiz));
+  const start = useBeginQuiz(() => planPractice(lessons, { ...choice, trackId: track.id }), { onBegun: openQuiz });
 
   if (!track) {
     return (

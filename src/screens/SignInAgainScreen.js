@@ -10,7 +10,7 @@ export function SignInAgainScreen({ navigation }) {
   return (
     <Screen title={t('sync.signIn')} onBack={navigation.goBack}>
       <Text>{t('welcome.expired')}</Text>
-      <CredentialsForm fixedEmail={email} onEntered={navigation.goBack} />
+      <CredentialsForm fixedEmail={email} onEntered={() => navigation.isFocused() && navigation.goBack()} />
     </Screen>
   );
 }

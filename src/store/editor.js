@@ -1,11 +1,11 @@
+import { lessonPlan } from '../../rules/plans.js';
 import { createEditorApi } from '../services/editor/api.js';
 import { saveJson } from '../services/files.js';
-import { beginPreview } from './launch.js';
 import { clientWith } from './session.js';
 
 export const editorApi = createEditorApi(clientWith);
 
-export const previewLesson = async (lessonId) => beginPreview(await editorApi.readPlayable(lessonId));
+export const planPreview = async (lessonId) => lessonPlan(await editorApi.readPlayable(lessonId), { mode: 'preview' });
 
 export async function exportTrack({ id, title }) {
   const name = title.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');

@@ -16,44 +16,40 @@ import { failure } from '../services/client.js';
 import { readLessons, useCatalogue, useFollowedTracks } from './catalogue.js';
 import { useToday } from './clock.js';
 import { setPreferences, usePreferences } from './preferences.js';
-import { beginQuiz } from './quiz.js';
 import { useDisk } from './storage.js';
 import { now, useWallet } from './wallet.js';
 
-// The ways into a quiz. Each `begin…` resolves when the Quiz screen has something to show.
+// The ways into a quiz. Each `plan…` gives what `beginQuiz` takes.
 
-export async function beginLesson(lessonId) {
+export async function planLesson(lessonId) {
   const [lesson] = await readLessons([lessonId]);
   if (!lesson) throw failure('not_found');
   const isReplay = Boolean(useWallet.getState().records[lessonId]?.best);
-  await beginQuiz(lessonPlan(lesson, { isReplay, random: Math.random }));
   const lastSubjects = { ...usePreferences.getState().lastSubjects, [lesson.trackId]: lesson.subjectId };
   setPreferences({ lastTrackId: lesson.trackId, lastSubjects });
+  return lessonPlan(lesson, { isReplay, random: Math.random });
 }
 
-/** For the editor: `lesson` has its `questions`, and its track's `languageCode`. */
-export const beginPreview = (lesson) => beginQuiz(lessonPlan(lesson, { mode: 'preview' }));
-
-async function beginPicks(picks, toPlan, details) {
+async function planPicks(picks, toPlan, details) {
   const plan = toPlan(picks, await readLessons([...new Set(picks.map(({ lessonId }) => lessonId))]));
   if (!Object.keys(plan.reserve ?? plan.questions).length) throw failure('no_questions');
-  await beginQuiz({ ...plan, ...details });
+  return { ...plan, ...details };
 }
 
 /** `lessons` come from `usePlayable`. `choice` is `{ trackId, subjectIds, difficulties, isAdaptive, length, seconds }`. */
-export function beginPractice(lessons, choice) {
+export function planPractice(lessons, choice) {
   const matching = matchingLessons(lessons, choice);
   const details = { purpose: 'practice', choice };
   return choice.isAdaptive
-    ? beginPicks(adaptivePicks(matching, Math.random), adaptivePlan, details)
-    : beginPicks(randomPicks(matching, choice.length, Math.random), practicePlan, details);
+    ? planPicks(adaptivePicks(matching, Math.random), adaptivePlan, details)
+    : planPicks(randomPicks(matching, choice.length, Math.random), practicePlan, details);
 }
 
-export const beginReview = (due) =>
-  beginPicks(mostOverdueFirst(due).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'review' });
+export const planReview = (due) =>
+  planPicks(mostOverdueFirst(due).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'review' });
 
-export const beginMistakes = (missed) =>
-  beginPicks(shuffled(missed, Math.random).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'mistakes' });
+export const planMistakes = (missed) =>
+  planPicks(shuffled(missed, Math.random).slice(0, REVIEW_SITTING), practicePlan, { purpose: 'mistakes' });
 
 /** The lessons of `tracks` that practice can draw on: those on the device or, when it has no room for them, all. */
 export function usePlayable(tracks) {

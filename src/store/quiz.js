@@ -24,6 +24,12 @@ export function resumeQuiz() {
   show(quiz?.ending ? null : quiz);
 }
 
+/** Quits the saved quiz, so that it is not resumed. Its answers so far still count. */
+export function dropQuiz() {
+  show(null);
+  learner().quit().catch(notifyError);
+}
+
 /** Starts a plan from rules/plans.js. A preview is played in memory and records nothing. */
 export async function beginQuiz(plan) {
   const isPreview = plan.mode === 'preview';

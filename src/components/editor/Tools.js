@@ -1,6 +1,7 @@
-import { editorApi, exportTrack, previewLesson } from '../../store/editor.js';
+import { editorApi, exportTrack, planPreview } from '../../store/editor.js';
 import { notify, notifyBriefly } from '../../store/notices.js';
 import { useT } from '../../utils/i18n.js';
+import { useBeginQuiz } from '../quiz/useBeginQuiz.js';
 import { useAction } from '../shared/useAction.js';
 import { RowButton } from './ButtonRow.js';
 import { readyText } from './wording.js';
@@ -49,9 +50,10 @@ export function ExportButton({ track }) {
 
 export function PreviewButton({ lessonId, onStarted }) {
   const t = useT();
+  const { run, isBusy } = useBeginQuiz(() => planPreview(lessonId), { onBegun: onStarted });
   return (
-    <WorkButton icon="play" work={() => previewLesson(lessonId).then(onStarted)}>
+    <RowButton icon="play" isBusy={isBusy} onPress={run}>
       {t('quiz.preview')}
-    </WorkButton>
+    </RowButton>
   );
 }

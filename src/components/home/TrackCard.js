@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { percentComplete } from '../../../rules/unlocking.js';
-import { useCatalogue } from '../../store/catalogue.js';
+import { refreshCatalogue, useCatalogue } from '../../store/catalogue.js';
 import { useWallet } from '../../store/wallet.js';
 import { useT } from '../../utils/i18n.js';
 import { GUTTER, useColors } from '../../utils/theme.js';
@@ -10,6 +10,7 @@ import { Card } from '../shared/Card.js';
 import { Icon } from '../shared/Icon.js';
 import { Inline } from '../shared/Inline.js';
 import { ProgressBar } from '../shared/ProgressBar.js';
+import { RetryButton } from '../shared/States.js';
 import { Text } from '../shared/Text.js';
 import { Touchable } from '../shared/Touchable.js';
 import { NativeName } from '../track/NativeName.js';
@@ -34,6 +35,7 @@ export function BareTrackCard({ track }) {
     <Card>
       <Heading track={track} />
       <Text tone="muted">{t(track.lessons ? 'home.emptyTrack' : missing)}</Text>
+      {!track.lessons && !isRefreshing && <RetryButton onPress={refreshCatalogue} />}
     </Card>
   );
 }

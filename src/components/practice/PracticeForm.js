@@ -9,7 +9,7 @@ const LENGTHS = [5, 10, 20, 30];
 const TIMERS = [0, 15, 30, 60];
 const ADAPTIVE = 'adaptive';
 
-/** Edits a `choice` for `beginPractice` among a track's playable `lessons`. Nothing ticked in a row means all of it. */
+/** Edits a `choice` for `planPractice` among a track's playable `lessons`. Nothing ticked in a row means all of it. */
 export function PracticeForm({ track, lessons, choice, onChange }) {
   const t = useT();
   const counted = (value, name, narrowed) => {

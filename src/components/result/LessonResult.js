@@ -2,12 +2,12 @@ import { scoreOf } from '../../../rules/quiz.js';
 import { isPassed, lessonState, passMark } from '../../../rules/unlocking.js';
 import { useLessonPlace } from '../../store/catalogue.js';
 import { useHearts } from '../../store/clock.js';
-import { beginLesson } from '../../store/launch.js';
+import { planLesson } from '../../store/launch.js';
 import { useWallet } from '../../store/wallet.js';
 import { useT } from '../../utils/i18n.js';
+import { useBeginQuiz } from '../quiz/useBeginQuiz.js';
 import { DifficultyBadge } from '../shared/DifficultyBadge.js';
 import { IconLine, Inline } from '../shared/Inline.js';
-import { useAction } from '../shared/useAction.js';
 import { ResultFrame } from './ResultFrame.js';
 import { Reveal } from './Reveal.js';
 import { Rewards } from './Rewards.js';
@@ -26,11 +26,12 @@ export function LessonResult({ quiz, outcome, navigation, ...frame }) {
   const needed = { mark: passMark(score.total), total: score.total, title: next?.title };
 
   const openIntro = (lessonId) => navigation.replace('LessonIntro', { lessonId });
-  const retry = useAction(() =>
-    hearts ? beginLesson(lesson.id).then(() => navigation.replace('Quiz')) : openIntro(lesson.id),
-  );
+  const retry = useBeginQuiz(() => planLesson(lesson.id), { onBegun: () => navigation.replace('Quiz') });
   const nextAction = isNextOpen && { label: t('result.nextLesson'), onPress: () => openIntro(next.id) };
-  const retryAction = place && { label: t('result.tryAgain'), onPress: retry.run };
+  const retryAction = place && {
+    label: t('result.tryAgain'),
+    onPress: hearts ? retry.run : () => openIntro(lesson.id),
+  };
   const trackAction = {
     label: t('result.toTrack'),
     onPress: () => navigation.popTo('Track', { trackId: lesson.trackId }),

@@ -5,20 +5,20 @@ import { placementOf } from '../../../rules/quiz.js';
 import { useCatalogue } from '../../store/catalogue.js';
 import { useStreak } from '../../store/clock.js';
 import {
-  beginPractice,
-  beginReview,
   lessonToContinue,
+  planPractice,
+  planReview,
   useBacklog,
   useNextLessons,
   usePlayable,
 } from '../../store/launch.js';
 import { useT } from '../../utils/i18n.js';
+import { useBeginQuiz } from '../quiz/useBeginQuiz.js';
 import { Button } from '../shared/Button.js';
 import { Card } from '../shared/Card.js';
 import { DifficultyBadge } from '../shared/DifficultyBadge.js';
 import { IconLine } from '../shared/Inline.js';
 import { Text } from '../shared/Text.js';
-import { useAction } from '../shared/useAction.js';
 import { ResultFrame } from './ResultFrame.js';
 
 /** Says that today's lesson is still due, and offers one. */
@@ -46,17 +46,17 @@ export function PracticeResult({ quiz, navigation, ...frame }) {
   const lessons = usePlayable(track ? [track] : []);
   const { due } = useBacklog();
   const level = placementOf(quiz);
-  const begin = useAction((start) => start().then(() => navigation.replace('Quiz')));
-  const again = (label, start) => ({ label, onPress: () => begin.run(start) });
+  const begin = useBeginQuiz((makePlan) => makePlan(), { onBegun: () => navigation.replace('Quiz') });
+  const again = (label, makePlan) => ({ label, onPress: () => begin.run(makePlan) });
   const atLevel = { ...choice, isAdaptive: false, difficulties: [level], length: REVIEW_SITTING };
   const titles = { practice: 'practice.title', review: 'practice.review', mistakes: 'practice.mistakes' };
 
   const actions = [
     level &&
-      again(t('lesson.practiseLevel', { level: t(`difficulty.${level}`) }), () => beginPractice(lessons, atLevel)),
-    purpose === 'review' && due.length && again(t('result.reviewMore', { count: due.length }), () => beginReview(due)),
+      again(t('lesson.practiseLevel', { level: t(`difficulty.${level}`) }), () => planPractice(lessons, atLevel)),
+    purpose === 'review' && due.length && again(t('result.reviewMore', { count: due.length }), () => planReview(due)),
     { label: t('result.done'), onPress: navigation.goBack },
-    choice && !level && again(t('result.tryAgain'), () => beginPractice(lessons, choice)),
+    choice && !level && again(t('result.tryAgain'), () => planPractice(lessons, choice)),
   ];
 
   return (

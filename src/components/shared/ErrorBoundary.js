@@ -5,7 +5,10 @@ import { Button } from './Button.js';
 import { Screen } from './Screen.js';
 import { Empty } from './States.js';
 
-/** Stands in for a screen that failed to draw. Everything earned is already saved, so starting over is safe. */
+/**
+ * Stands in for a screen that failed to draw. Everything earned is already saved, so starting over is safe.
+ * `onRestart` clears away whatever would fail again.
+ */
 export class ErrorBoundary extends Component {
   state = { hasFailed: false };
 
@@ -13,9 +16,14 @@ export class ErrorBoundary extends Component {
     return { hasFailed: true };
   }
 
+  restart = () => {
+    this.props.onRestart?.();
+    this.setState({ hasFailed: false });
+  };
+
   render() {
     if (!this.state.hasFailed) return this.props.children;
-    const restart = <Button onPress={() => this.setState({ hasFailed: false })}>{t('crash.restart')}</Button>;
+    const restart = <Button onPress={this.restart}>{t('crash.restart')}</Button>;
     return (
       <Screen title={t('app.name')} footer={restart}>
         <Empty icon="alert" title={t('crash.title')} body={t('crash.body')} />

@@ -26,7 +26,7 @@ export function Empty({ icon = 'book', title, body, children }) {
   );
 }
 
-function RetryButton({ onPress }) {
+export function RetryButton({ onPress }) {
   const t = useT();
   return (
     <Button mode="outlined" icon="repeat" onPress={onPress}>

@@ -35,7 +35,6 @@ export const learning = {
     next: 'এরপর: %{title}',
     continue: 'চালিয়ে যান',
     continueTrack: '%{title} চালিয়ে যান',
-    resume: 'কুইজে ফিরে যান',
   },
   track: {
     filter: 'স্তর',

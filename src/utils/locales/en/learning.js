@@ -35,7 +35,6 @@ export const learning = {
     next: 'Next: %{title}',
     continue: 'Continue',
     continueTrack: 'Continue %{title}',
-    resume: 'Resume your quiz',
   },
   track: {
     filter: 'Difficulty',
