@@ -24,7 +24,8 @@ export function createStorage(device, { onFull }) {
   /** Saves `[key, value]` pairs that can be downloaded again, and takes no room from anything else. */
   async function cache(pairs) {
     try {
-      await write(pairs);
+      // AsyncStorage refuses an empty list, which would pass for a full disk.
+      if (pairs.length) await write(pairs);
     } catch (cause) {
       throw failure('storage_full', { cause });
     }

@@ -9,6 +9,8 @@ export const useNotices = create(() => ({ notices: [] }));
 export const dismissNotice = (text) =>
   useNotices.setState(({ notices }) => ({ notices: notices.filter((notice) => notice !== text) }));
 
+export const clearNotices = () => useNotices.setState({ notices: [] });
+
 /** Tells the user something, above the main button, until they dismiss it. */
 export const notify = (text) => useNotices.setState(({ notices }) => ({ notices: [...new Set([...notices, text])] }));
 

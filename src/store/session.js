@@ -6,7 +6,7 @@ import { serverAddress } from '../services/serverAddress.js';
 import { onOtherTab, tellOtherTabs } from '../services/tabs.js';
 import { forgetToken, readToken, saveToken } from '../services/token.js';
 import { t } from '../utils/i18n.js';
-import { dismissNotice, notify, notifyError } from './notices.js';
+import { clearNotices, dismissNotice, notify, notifyError } from './notices.js';
 import { NO_PLACES, setPreferences } from './preferences.js';
 import { storage } from './storage.js';
 
@@ -42,6 +42,7 @@ export async function leaveAccount({ isDeleted = false } = {}) {
   await storage.remove(isDeleted ? await storage.keys('') : [KEY]);
   tellOtherTabs(KEY);
   await storage.clear(accountPrefix(account.id));
+  clearNotices();
   useSession.setState({ account: null, token: null });
 }
 

@@ -59,6 +59,7 @@ export function ContentLine({ pieces, languageCode, size = 'body', targetSize, t
   const line = (
     <Line
       direction={direction}
+      wholeText={hasFurigana ? runs.flatMap((run) => run.parts.map((part) => part.text)).join('') : undefined}
       {...props}
       style={[sharedStyle({ ...fontOf({ points, isBold: bold }), color, ...leading }), alignment, style]}
     >

@@ -4,6 +4,7 @@ import { dismissNotice, useNotices } from '../../store/notices.js';
 import { useT } from '../../utils/i18n.js';
 import { GUTTER, RADIUS, useColors } from '../../utils/theme.js';
 import { IconButton } from './Button.js';
+import { LiveOnIos } from './LiveOnIos.js';
 import { Text } from './Text.js';
 
 /** The oldest notice. It takes its own room above the main button, where a snackbar would cover it. */
@@ -17,6 +18,7 @@ export function NoticeBar() {
       <Text size="small" tone="page" style={styles.text}>
         {notice}
       </Text>
+      <LiveOnIos text={notice} />
       <IconButton icon="close" tone="page" label={t('common.dismiss')} onPress={() => dismissNotice(notice)} />
     </View>
   );

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 // The parts of script layout that a phone and a browser do differently. A phone takes direction from Unicode's controls.
 
@@ -6,12 +6,15 @@ const ISOLATE = { ltr: '\u2066', rtl: '\u2067' };
 const POP_ISOLATE = '\u2069';
 const MARK = { ltr: '\u200e', rtl: '\u200f' };
 
-/** A paragraph that reads in `direction`, whatever its first letter is. */
-export function Line({ direction, style, children, ...props }) {
-  // Android aligns `auto` by the paragraph's direction; iOS by the app's.
-  const side = Platform.OS === 'ios' && direction === 'rtl' ? 'right' : 'auto';
+/**
+ * A paragraph that reads in `direction`, whatever its first letter is. One that holds a `Ruby` needs its `wholeText`, since
+ * a screen reader finds only a placeholder where a view stands inside text.
+ */
+export function Line({ direction, wholeText, style, children, ...props }) {
+  // Both phones align `auto` by the app's direction, and not by the paragraph's.
+  const side = direction === 'rtl' ? 'right' : 'auto';
   return (
-    <Text {...props} style={[{ writingDirection: direction, textAlign: side }, style]}>
+    <Text aria-label={wholeText} {...props} style={[{ writingDirection: direction, textAlign: side }, style]}>
       {direction === 'rtl' && MARK.rtl}
       {children}
     </Text>
