@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { seedTrack } from '../server/__tests__/content.js';
 import { SINGLE, TRUE_FALSE, TYPED, courseOf } from '../src/__tests__/courses.js';
+import { PASSWORD, signIn, signUp } from './support/account.js';
 import { openCourse, publishCourse, storedKeys, waitForLessons, walletFields, withWallet } from './support/content.js';
 import { button, eventually, see, seeLabel, tap } from './support/page.js';
 import { check, goOn, playQuestions, startNextLesson } from './support/play.js';
@@ -12,7 +13,6 @@ const world = useWorld();
 
 const QUESTIONS = [SINGLE, TRUE_FALSE, TYPED];
 const COURSE = courseOf([QUESTIONS, QUESTIONS]);
-const PASSWORD = 'correct horse';
 
 async function finishLesson(page, options) {
   await startNextLesson(page);
@@ -22,24 +22,19 @@ async function finishLesson(page, options) {
 }
 
 /** An account with a password, which follows a new copy of the course. */
-async function signUp(email) {
+async function signUpToCourse() {
   const { track } = await publishCourse(world, COURSE);
-  const { token } = (await world.server.guest.post('/auth/signup', { email, password: PASSWORD })).body;
-  const client = world.server.clientFor(token);
-  const { body: profile } = await client.patch('/profile', { displayName: 'Mina', followedTrackIds: [track.id] });
-  return { ...client, token, profile, email };
+  return signUp(world, { displayName: 'Mina', followedTrackIds: [track.id] });
 }
 
-async function signIn(page, email) {
+async function signInOnWelcome(page, email) {
   await tap(page, 'I already have an account');
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await tap(page, 'Sign in');
+  await signIn(page, email);
 }
 
 test('Welcome shows a refusal, says when it is offline, and keeps what was typed', async (t) => {
   const page = await world.openPhone(t);
-  await signIn(page, 'nobody@example.com');
+  await signInOnWelcome(page, 'nobody@example.com');
   await see(page, 'Wrong e-mail or password');
   await page.context().setOffline(true);
   await tap(page, 'Sign in');
@@ -51,19 +46,19 @@ test('a call that hangs shows a spinner, and then Retry', async (t) => {
   const page = await world.openPhone(t);
   await page.clock.install();
   await page.route('**/auth/signin', () => {});
-  await signIn(page, 'nobody@example.com');
+  await signInOnWelcome(page, 'nobody@example.com');
   await page.locator('[aria-busy=true]').waitFor();
   await page.clock.runFor(10_000);
   await button(page, 'Retry').waitFor();
 });
 
 test('a new phone gets the unlocks, best score, daily XP and streak', async (t) => {
-  const account = await signUp('new.phone@example.com');
+  const account = await signUpToCourse();
   await finishLesson(await world.openPhone(t, { account }));
   await eventually(() => walletFields(account, 'xpTotal'), { xpTotal: 15 });
 
   const page = await world.openPhone(t);
-  await signIn(page, account.email);
+  await signInOnWelcome(page, account.email);
   await seeLabel(page, 'Streak: 1');
   await see(page, '15 of 20 XP');
   await tap(page, /^German/);
@@ -72,7 +67,7 @@ test('a new phone gets the unlocks, best score, daily XP and streak', async (t) 
 });
 
 test('signing out with an unsent lesson warns first, and the next account has none of it', async (t) => {
-  const [first, second] = [await signUp('first@example.com'), await signUp('second@example.com')];
+  const [first, second] = [await signUpToCourse(), await signUpToCourse()];
   const page = await world.openPhone(t, { account: first });
   await waitForLessons(page, 2);
   await page.context().setOffline(true);
@@ -88,13 +83,13 @@ test('signing out with an unsent lesson warns first, and the next account has no
   );
 
   await page.context().setOffline(false);
-  await signIn(page, second.email);
+  await signInOnWelcome(page, second.email);
   await see(page, '0 of 20 XP');
   assert.deepEqual(await walletFields(second, 'xpTotal'), { xpTotal: 0 });
 });
 
 test('with an ended sign-in the learner plays on, and the lesson uploads after "Sign in to sync"', async (t) => {
-  const account = await signUp('expired@example.com');
+  const account = await signUpToCourse();
   const page = await world.openPhone(t, { account });
   await waitForLessons(page, 2);
   await account.post('/auth/signout');
@@ -164,7 +159,8 @@ test('a 10,000-question track shows its download, can be started at once, and th
   const track = await seedTrack(world.server.database, { lessons: 1000, questions: 10 });
   const account = await world.newAccount({ trackIds: [track.id] });
   const page = await world.openPhone(t, { account, path: '/health' });
-  const { promise: isReleased, resolve: release } = withResolvers();
+  let release;
+  const isReleased = new Promise((resolve) => (release = resolve));
   let batches = 0;
   await page.route('**/catalogue/lessons', async (route) => {
     if (batches++) await isReleased;
@@ -185,8 +181,3 @@ test('a 10,000-question track shows its download, can be started at once, and th
   await tap(page, 'Start practice');
   await see(page, /^A train covers/);
 });
-
-function withResolvers() {
-  let resolve;
-  return { promise: new Promise((done) => (resolve = done)), resolve };
-}

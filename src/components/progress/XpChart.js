@@ -66,7 +66,7 @@ export function XpChart({ length, today, days, goal }) {
                     {digits(xp)}
                   </Text>
                   <Text size="small" tone="muted" centered>
-                    {weekdayOf(date, 'progress.weekdays')}
+                    {weekdayOf(date, 'home.weekdays')}
                   </Text>
                 </View>
               ))

@@ -16,7 +16,7 @@ export const learning = {
     today: 'আজ',
     goal: '%{goal} XP-র মধ্যে %{xp}',
     goalMet: 'লক্ষ্য পূরণ: %{goal} XP-র মধ্যে %{xp}',
-    weekdays: 'রবি,সোম,মঙ্গল,বুধ,বৃহ,শুক্র,শনি',
+    weekdays: 'র,সো,ম,বু,বৃ,শু,শ',
     weekdayNames: 'রবিবার,সোমবার,মঙ্গলবার,বুধবার,বৃহস্পতিবার,শুক্রবার,শনিবার',
     dayDone: '%{day}: পাঠ শেষ হয়েছে',
     dayMissed: '%{day}: পাঠ হয়নি',

@@ -17,7 +17,6 @@ export const study = {
     longestStreak: 'দীর্ঘতম স্ট্রিক',
     totalXp: 'মোট XP',
     lastDays: 'গত %{count} দিন',
-    weekdays: 'র,সো,ম,বু,বৃ,শু,শ',
     day: '%{day}: %{xp} XP',
     dayMet: '%{day}: %{xp} XP, লক্ষ্য পূরণ হয়েছে',
     goal: { one: '%{goal} XP-র লক্ষ্য পূরণ হয়েছে %{count} দিন', other: '%{goal} XP-র লক্ষ্য পূরণ হয়েছে %{count} দিন' },

@@ -17,7 +17,6 @@ export const study = {
     longestStreak: 'Longest streak',
     totalXp: 'Total XP',
     lastDays: 'Last %{count} days',
-    weekdays: 'Su,Mo,Tu,We,Th,Fr,Sa',
     day: '%{day}: %{xp} XP',
     dayMet: '%{day}: %{xp} XP, goal reached',
     goal: { one: 'Goal of %{goal} XP, reached on %{count} day', other: 'Goal of %{goal} XP, reached on %{count} days' },

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+
+import { App } from '../App.js';
+import { check, choose, goOn, tap } from './phone.js';
+import release from './releases/1.0.0.json';
+
+// The fixture is a phone that synced one lesson (7 XP), then offline finished a second (15 XP), changed its goal to 50 XP,
+// switched romanisation off and answered the first question of a third.
+test('the phone storage of release 1.0.0 opens offline, resumes its quiz and offers its queue', async () => {
+  await AsyncStorage.multiSet(Object.entries(release.storage).map(([key, value]) => [key, JSON.stringify(value)]));
+  await SecureStore.setItemAsync('token', release.token);
+  global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+  render(<App />);
+
+  await choose(/True/);
+  await check('Correct');
+  await goOn();
+  fireEvent(await screen.findByLabelText('Your answer'), 'change', { nativeEvent: { text: 'Tür' } });
+  await check('Correct');
+  await goOn();
+  expect(await screen.findByText('Unlocked: Lesson 4')).toBeOnTheScreen();
+  await tap('Back');
+  expect(await screen.findByText('75% complete')).toBeOnTheScreen();
+  expect(screen.getByText(/ of 50 XP$/)).toBeOnTheScreen();
+  expect(screen.getByText('1 last answered wrongly')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Diamonds: 16')).toBeOnTheScreen();
+  await tap('Settings');
+  expect((await screen.findByLabelText('Show romanisation')).props.value).toBe(false);
+
+  await waitFor(() => {
+    const [, { headers, body }] = global.fetch.mock.calls.findLast(([url]) => url.endsWith('/sync'));
+    expect(headers.Authorization).toBe('Bearer fixture-token');
+    expect(JSON.parse(body).items.map(({ table }) => table)).toEqual(['attempt', 'profile', 'attempt']);
+  });
+});
