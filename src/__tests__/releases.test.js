@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 
 import { App } from '../App.js';
 import { check, choose, goOn, tap } from './phone.js';
@@ -27,7 +28,8 @@ test('the phone storage of release 1.0.0 opens offline, resumes its quiz and off
   expect(screen.getByText('1 last answered wrongly')).toBeOnTheScreen();
   expect(screen.getByLabelText('Diamonds: 16')).toBeOnTheScreen();
   await tap('Settings');
-  expect((await screen.findByLabelText('Show romanisation')).props.value).toBe(false);
+  const { props } = await screen.findByLabelText('Show romanisation');
+  expect(Platform.OS === 'android' ? props.on : props.value).toBe(false);
 
   await waitFor(() => {
     const [, { headers, body }] = global.fetch.mock.calls.findLast(([url]) => url.endsWith('/sync'));
