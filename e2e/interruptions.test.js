@@ -52,6 +52,17 @@ test('tracks that failed to download can be asked for again from Home', async (t
   await see(page, 'Next: Lesson 1');
 });
 
+for (const [what, path] of Object.entries({ progress: /\/(sync|progress)/, tracks: /catalogue\/outline/ })) {
+  test(`Retry gets past a first download of ${what} that hangs`, async (t) => {
+    let hangs = true;
+    const page = await openWithRoute(t, path, (route) => hangs || route.continue());
+    await button(page, 'Retry').waitFor();
+    hangs = false;
+    await tap(page, 'Retry');
+    await see(page, 'Next: Lesson 1');
+  });
+}
+
 test('a saved quiz that cannot be drawn is not reopened after the crash, and its answers count', async (t) => {
   const { page } = await openCourse(t, world, COURSE);
   await startNextLesson(page);

@@ -11,9 +11,9 @@ import { Icon } from '../components/shared/Icon.js';
 import { Screen } from '../components/shared/Screen.js';
 import { Failed, Loading } from '../components/shared/States.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
-import { openAccount } from '../store/account.js';
+import { catchUpAfresh, openAccount } from '../store/account.js';
 import { dropQuiz } from '../store/quiz.js';
-import { syncNow, useSync } from '../store/sync.js';
+import { useSync } from '../store/sync.js';
 import { useSession } from '../store/session.js';
 import { loadVoices } from '../store/voices.js';
 import { useWallet } from '../store/wallet.js';
@@ -50,7 +50,7 @@ function OpenAccount() {
   if (!hasWaited && (hasSynced || hasFailed || !hasToken)) setWaited(true);
 
   if (isNew) return <OnboardingScreen />;
-  return hasWaited ? <Navigator /> : <Waiting onRetry={syncNow} />;
+  return hasWaited ? <Navigator /> : <Waiting onRetry={catchUpAfresh} />;
 }
 
 /** Everything behind sign-in. */

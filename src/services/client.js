@@ -6,6 +6,11 @@ export const PATIENT = { timeout: 120_000 };
 /** A failure with a `code` that the app can translate, and for a refusal the server's `status` and `problems`. */
 export const failure = (code, details) => Object.assign(new Error(code), { code }, details);
 
+const underway = new Set();
+
+/** Makes every call that is under way fail as `offline` now. */
+export const abortCalls = () => underway.forEach((aborter) => aborter.abort());
+
 function refusalOf(status, body) {
   if (typeof body?.code === 'string') return failure(body.code, { ...body, status });
   // Only a proxy's size limit speaks for the server. Any other page is a portal's or a gateway's, and means no reply.
@@ -21,6 +26,7 @@ export function createClient({ baseUrl, getToken, onUnauthorized, send = (...req
     const token = getToken();
     const aborter = new AbortController();
     const timer = setTimeout(() => aborter.abort(), timeout);
+    underway.add(aborter);
     let response;
     let reply;
     try {
@@ -38,6 +44,7 @@ export function createClient({ baseUrl, getToken, onUnauthorized, send = (...req
       throw refusalOf(response?.status);
     } finally {
       clearTimeout(timer);
+      underway.delete(aborter);
     }
     if (response.ok) return reply;
     const refusal = refusalOf(response.status, reply);

@@ -1,4 +1,4 @@
-import { PATIENT, SLOW_CALL } from '../services/client.js';
+import { PATIENT, SLOW_CALL, abortCalls } from '../services/client.js';
 import { deviceTimeZone } from '../services/device.js';
 import { emptyOutbox, saveJson } from '../services/files.js';
 import { onOtherTab } from '../services/tabs.js';
@@ -21,6 +21,13 @@ export function catchUp() {
   const timezone = deviceTimeZone();
   if (timezone && timezone !== useWallet.getState().profile.timezone) changeProfile({ timezone }).catch(notifyError);
   return Promise.all([syncNow(), refreshContent()]);
+}
+
+/** Retry for a slow first download. A call that hangs would otherwise hold up the new one for minutes. */
+export function catchUpAfresh() {
+  abortCalls();
+  stopRefreshing();
+  return catchUp();
 }
 
 /** Tries to upload before a sign-out, and gives the number of items that would still be lost. */

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { percentComplete } from '../../../rules/unlocking.js';
-import { refreshCatalogue, useCatalogue } from '../../store/catalogue.js';
+import { SLOW_CALL } from '../../services/client.js';
+import { catchUpAfresh } from '../../store/account.js';
+import { useCatalogue } from '../../store/catalogue.js';
 import { useWallet } from '../../store/wallet.js';
 import { useT } from '../../utils/i18n.js';
 import { GUTTER, useColors } from '../../utils/theme.js';
@@ -13,6 +15,7 @@ import { ProgressBar } from '../shared/ProgressBar.js';
 import { RetryButton } from '../shared/States.js';
 import { Text } from '../shared/Text.js';
 import { Touchable } from '../shared/Touchable.js';
+import { useIsLasting } from '../shared/useIsLasting.js';
 import { NativeName } from '../track/NativeName.js';
 
 function Heading({ track }) {
@@ -30,12 +33,13 @@ function Heading({ track }) {
 export function BareTrackCard({ track }) {
   const t = useT();
   const isRefreshing = useCatalogue((state) => state.isRefreshing);
+  const isSlow = useIsLasting(isRefreshing, SLOW_CALL);
   const missing = isRefreshing ? 'common.loading' : 'home.notDownloaded';
   return (
     <Card>
       <Heading track={track} />
       <Text tone="muted">{t(track.lessons ? 'home.emptyTrack' : missing)}</Text>
-      {!track.lessons && !isRefreshing && <RetryButton onPress={refreshCatalogue} />}
+      {!track.lessons && (!isRefreshing || isSlow) && <RetryButton onPress={catchUpAfresh} />}
     </Card>
   );
 }
