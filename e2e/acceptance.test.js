@@ -26,6 +26,7 @@ test('check 1: after sign-up and onboarding, Home shows streak 0, Hearts 5 and D
   await tap(page, 'Start learning');
   await see(page, 'Use 2 to 30 characters');
   await see(page, 'Choose at least one track');
+  await see(page, /written by an AI model, and no teacher has reviewed them/);
   await page.getByLabel('Your name').fill('Mina');
   await page.getByRole('checkbox', { name: /German for beginners.*Deutsch/ }).click();
   await page.getByRole('radio', { name: '30 XP' }).click();

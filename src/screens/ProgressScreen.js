@@ -1,4 +1,4 @@
-import { Stat, StatRow } from '../components/home/WalletRow.js';
+import { Stat, StatRow } from '../components/shared/Stat.js';
 import { Accuracy } from '../components/progress/Accuracy.js';
 import { XpChart } from '../components/progress/XpChart.js';
 import { Button } from '../components/shared/Button.js';

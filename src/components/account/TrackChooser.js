@@ -60,6 +60,9 @@ export function TrackChooser({ value, onChange }) {
             </Card>
           </View>
         ))}
+      <Text size="small" tone="muted">
+        {t('onboarding.starterNote')}
+      </Text>
     </>
   );
 }

@@ -19,6 +19,8 @@ export const account = {
     show: 'Show',
     allTracks: 'All tracks',
     noTracks: 'No tracks have been published yet. You can follow them from Home once they are.',
+    starterNote:
+      'The app’s starter courses were written by an AI model, and no teacher has reviewed them. If you find a mistake, report it from the question.',
     pickTrack: 'Choose at least one track',
     goal: 'Daily goal',
     goalHint: 'A lesson earns about 10 to 30 XP. Reaching your goal pays 10 Diamonds.',

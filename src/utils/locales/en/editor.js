@@ -12,7 +12,8 @@ export const editor = {
         new: 'New track',
         edit: 'Edit track',
         empty: 'The catalogue is empty',
-        emptyHint: 'Add the starter courses, or make a track of your own.',
+        emptyHint:
+          'Make a track of your own, or add the starter courses, which are model-written and not reviewed by a teacher.',
       },
       subjects: {
         list: 'Subjects',
