@@ -3,18 +3,18 @@ import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { MINUTE } from '../rules/time.js';
-import { accountRoutes } from './accounts/account-routes.js';
-import { authRoutes } from './accounts/auth-routes.js';
+import { accountRoutes } from './accounts/accountRoutes.js';
+import { authRoutes } from './accounts/authRoutes.js';
 import { authenticate } from './accounts/sessions.js';
 import { sweeper } from './accounts/sweeper.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { editorRoutes } from './editor/routes.js';
 import { notFound } from './errors.js';
-import { handleError } from './http/error-handler.js';
+import { handleError } from './http/errorHandler.js';
 import { addGuards } from './http/guards.js';
-import { readJsonBodies } from './http/json-bodies.js';
+import { readJsonBodies } from './http/jsonBodies.js';
 import { addOpenApi } from './http/openapi.js';
-import { webApp } from './http/web-app.js';
+import { webApp } from './http/webApp.js';
 import { importRoutes } from './import/routes.js';
 import { learningRoutes } from './learning/routes.js';
 

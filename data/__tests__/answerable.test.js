@@ -7,7 +7,7 @@ import { finishedKana, kanaWhileTyping } from '../../rules/kana.js';
 import { seededRandom } from '../../rules/random.js';
 import { canBuildAnswer } from '../../rules/tiles.js';
 import { comparableForm, isAccepted } from '../../rules/typed.js';
-import { readStarterCourses } from '../../server/import/starter-courses.js';
+import { readStarterCourses } from '../../server/import/starterCourses.js';
 
 /** By the way of entry that the question opens with. Only a course taught in Bangla counts on a Bangla keyboard. */
 function canEnter(question, languageCode) {

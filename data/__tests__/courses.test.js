@@ -3,8 +3,8 @@ import { describe, test } from 'node:test';
 
 import { PROBLEMS_OF, lessonPublishProblems, questionPublishProblems } from '../../rules/content.js';
 import { KINDS } from '../../rules/editing.js';
-import { planNewCourse } from '../../server/import/course-plan.js';
-import { readStarterCourses } from '../../server/import/starter-courses.js';
+import { planNewCourse } from '../../server/import/coursePlan.js';
+import { readStarterCourses } from '../../server/import/starterCourses.js';
 
 const files = await readStarterCourses();
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 
 import { startServer } from '../../server/__tests__/helpers.js';
-import { addStarterCourses } from '../../server/import/starter-courses.js';
+import { addStarterCourses } from '../../server/import/starterCourses.js';
 import { PHONE, launchChromium } from './chromium.js';
 
 const PATIENCE = 20_000;

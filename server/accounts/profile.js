@@ -4,7 +4,7 @@ import { MAX_FOLLOWED_TRACKS } from '../../rules/account.js';
 import { toIso } from '../../rules/time.js';
 import { prepared } from '../db/prepared.js';
 import { INSTANT, listOf } from '../http/schemas.js';
-import { isTimeZone } from '../time-zones.js';
+import { isTimeZone } from '../timeZones.js';
 import { accountDeleted } from './sessions.js';
 
 /** The shapes of the fields that a learner may change. `profileProblems` checks their values. */

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { withDatabase } from '../db/index.js';
 import { OperatorError } from '../errors.js';
-import { exportCourse } from '../import/course-file.js';
+import { exportCourse } from '../import/courseFile.js';
 import { findNamed } from '../import/targets.js';
 
 async function courseText(trx, name) {

@@ -5,7 +5,7 @@ import { withDatabase } from '../db/index.js';
 import { publishReady } from '../editor/publishing.js';
 import { OperatorError } from '../errors.js';
 import { CHOICES } from '../import/choices.js';
-import { dryRunOf } from '../import/dry-run.js';
+import { dryRunOf } from '../import/dryRun.js';
 import { planImport, previewOf } from '../import/importer.js';
 import { MAX_UNPACKED_MB, MB } from '../import/limits.js';
 import { applyPlan } from '../import/plan.js';

@@ -4,7 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 import { buildApp } from '../app.js';
 import { openDatabase } from '../db/index.js';
 import { OperatorError } from '../errors.js';
-import { addStarterCourses } from '../import/starter-courses.js';
+import { addStarterCourses } from '../import/starterCourses.js';
 
 const STOP_WAIT = 8000;
 

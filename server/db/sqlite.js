@@ -5,7 +5,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { OperatorError } from '../errors.js';
-import { LOCK_WAIT, sharedCommits } from './shared-commits.js';
+import { LOCK_WAIT, sharedCommits } from './sharedCommits.js';
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'quiz-learning.sqlite');
 

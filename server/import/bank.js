@@ -1,4 +1,4 @@
-import { pickCells, raggedTest, toQuestions } from './bank-rows.js';
+import { pickCells, raggedTest, toQuestions } from './bankRows.js';
 import { columnName, findHeader, missingRoles, nearestHeader, settleColumns } from './columns.js';
 import { settleReading } from './keys.js';
 import { MAX_COLUMNS, MAX_TITLE_ROWS, refuseOverRowLimit } from './limits.js';

@@ -2,8 +2,8 @@
 import { changedFields } from '../../rules/editing.js';
 import { fieldsOf } from '../editor/fields.js';
 import { readItem } from '../editor/queries.js';
-import { planBank } from './bank-plan.js';
-import { planCourse } from './course-plan.js';
+import { planBank } from './bankPlan.js';
+import { planCourse } from './coursePlan.js';
 import { approvalOf, countAdded } from './plan.js';
 import { FileRefusal } from './problems.js';
 

@@ -5,12 +5,12 @@ import { ID } from '../editor/fields.js';
 import { forEditors } from '../editor/routes.js';
 import { ApiError } from '../errors.js';
 import { CHOICES } from './choices.js';
-import { exportCourse } from './course-file.js';
+import { exportCourse } from './courseFile.js';
 import { planImport, previewOf } from './importer.js';
 import { MAX_FILE_MB, MB } from './limits.js';
 import { applyPlan, approvalOf, countAdded } from './plan.js';
-import { readImportInThread } from './reader-thread.js';
-import { addStarterCourses } from './starter-courses.js';
+import { readImportInThread } from './readerThread.js';
+import { addStarterCourses } from './starterCourses.js';
 
 const querystring = CHOICES.extend({ subjectId: ID, approval: z.string() }).partial();
 

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
 import { readBank } from './bank.js';
-import { parseCourse } from './course-file.js';
+import { parseCourse } from './courseFile.js';
 import { readCsv } from './csv.js';
 import { MAX_FILE_MB, MAX_UNPACKED_MB, MB } from './limits.js';
 import { FileRefusal } from './problems.js';

@@ -2,11 +2,11 @@
 import { posix } from 'node:path';
 
 import { openArchive } from './archive.js';
-import { numberText, readStyles } from './cell-styles.js';
+import { numberText, readStyles } from './cellStyles.js';
 import { columnIndex } from './columns.js';
 import { MAX_COLUMNS, rowCounter } from './limits.js';
 import { FileRefusal } from './problems.js';
-import { richTextReader, textOf } from './rich-text.js';
+import { richTextReader, textOf } from './richText.js';
 
 async function readWorkbook(readPart) {
   const parts = [];

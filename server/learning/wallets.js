@@ -5,7 +5,7 @@ import { newWallet, walletAt } from '../../rules/wallet.js';
 import { accountDeleted } from '../accounts/sessions.js';
 import { placeholdersFor, prepared } from '../db/prepared.js';
 import { INSTANT } from '../http/schemas.js';
-import { todayIn } from '../time-zones.js';
+import { todayIn } from '../timeZones.js';
 
 // A row is the wallet of rules/wallet.js, with `heartsChangedAt` (see hearts.js) and the number of facts that it holds.
 const COLUMNS = [...Object.keys(newWallet(0)), 'heartsChangedAt', 'factCount'];

@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 
 import { startServer } from '../../__tests__/helpers.js';
 import { createDrafts, listed, ok, publishWhole, questionFields } from '../../editor/__tests__/drafts.js';
-import { addStarterCourses } from '../starter-courses.js';
+import { addStarterCourses } from '../starterCourses.js';
 import { upload } from './uploads.js';
 
 const NOTHING = { tracks: 0, subjects: 0, lessons: 0, questions: 0 };

@@ -4,9 +4,9 @@ import { emailProblems, passwordProblems } from '../../rules/account.js';
 import { refuseProblems } from '../errors.js';
 import { DONE } from '../http/schemas.js';
 import { PROFILE } from './profile.js';
-import { openResetMail } from './reset-mail.js';
+import { openResetMail } from './resetMail.js';
 import { confirmReset } from './reset.js';
-import { signIn, signUp } from './sign-in.js';
+import { signIn, signUp } from './signIn.js';
 import { countTry } from './throttle.js';
 
 const BODY_LIMIT = 16 * 1024;

@@ -2,7 +2,7 @@ import { MAX_LESSON_QUESTIONS, lessonPublishProblems } from '../../rules/content
 import { KINDS, itemProblems } from '../../rules/editing.js';
 import { fieldsOf, hasSameFields } from '../editor/fields.js';
 import { batchesOf, childOf, findItems } from '../editor/queries.js';
-import { readTrackContent } from './course-file.js';
+import { readTrackContent } from './courseFile.js';
 import { derivedId, identityOf } from './identity.js';
 import { emptyPlan } from './plan.js';
 import { fieldProblem, importProblem } from './problems.js';

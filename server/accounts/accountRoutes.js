@@ -1,9 +1,9 @@
 import { profileProblems } from '../../rules/account.js';
 import { refuseProblems } from '../errors.js';
 import { DONE } from '../http/schemas.js';
-import { deleteAccount, exportAccount } from './account-data.js';
+import { deleteAccount, exportAccount } from './accountData.js';
 import { PROFILE, PROFILE_CHANGES, changeProfile, readProfile } from './profile.js';
-import { signOut } from './sign-in.js';
+import { signOut } from './signIn.js';
 
 const EXPORTS_PER_MINUTE = 10;
 

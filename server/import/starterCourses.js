@@ -1,7 +1,7 @@
 import { readFile, readdir } from 'node:fs/promises';
 
-import { parseCourse } from './course-file.js';
-import { planCourse } from './course-plan.js';
+import { parseCourse } from './courseFile.js';
+import { planCourse } from './coursePlan.js';
 import { applyPlan, countAdded } from './plan.js';
 
 const FOLDER = new URL('../../data/', import.meta.url);

@@ -10,7 +10,7 @@ export async function readImportInThread(bytes, choices) {
   const workerData = { bytes, choices: { ...choices } };
   // A small buffer is a slice of a shared pool, which cannot be handed over.
   const transferList = bytes.length > Buffer.poolSize ? [bytes.buffer] : [];
-  const worker = new Worker(new URL('./reader-worker.js', import.meta.url), {
+  const worker = new Worker(new URL('./readerWorker.js', import.meta.url), {
     workerData,
     transferList,
     resourceLimits,

@@ -1,5 +1,5 @@
 import { fieldsOf } from '../editor/fields.js';
-import { planNewCourse } from './course-plan.js';
+import { planNewCourse } from './coursePlan.js';
 
 /** A file's good questions and its problems, judged with no database. */
 export function dryRunOf({ course, entries, problems }) {
