@@ -9,7 +9,7 @@ export const STATUSES = ['draft', 'published', 'retired'];
 export const REPORT_REASONS = ['wrong_answer', 'unclear', 'typo', 'other'];
 
 export const DEFAULT_XP_REWARD = 10;
-export const MIN_LESSON_QUESTIONS = 3;
+const MIN_LESSON_QUESTIONS = 3;
 export const MAX_LESSON_QUESTIONS = 200;
 export const MIN_OPTIONS = 2;
 export const MAX_OPTIONS = 6;
@@ -77,7 +77,7 @@ const ANSWER_PROBLEMS = {
   match: (question) => [...sideProblems(question.options), ...rightSideProblems(question)],
 };
 
-export const trackProblems = (track) => [
+const trackProblems = (track) => [
   ...choiceProblems('kind', track.kind, TRACK_KINDS),
   ...titleProblems(track),
   ...problemIf(!/^[a-z]{2,3}(-[a-z\d]{2,8}){0,3}$/i.test(track.languageCode ?? 'en'), 'languageCode', 'language_code'),

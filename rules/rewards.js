@@ -1,6 +1,6 @@
 export const PERFECT_BONUS_XP = 5;
-export const LESSON_DIAMONDS = 2;
-export const GOAL_DIAMONDS = 10;
+const LESSON_DIAMONDS = 2;
+const GOAL_DIAMONDS = 10;
 
 /** `amount × part / whole`, rounded half up in integers, since floats put 11 × (15 / 22) just under 7.5. */
 export const shareOf = (amount, part, whole) => (whole ? Math.floor((2 * amount * part + whole) / (2 * whole)) : 0);

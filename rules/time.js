@@ -6,7 +6,7 @@ export const dayAt = (instant, offsetMinutes) => Math.floor((instant + offsetMin
 
 export const startOfDay = (day, offsetMinutes) => day * DAY - offsetMinutes * MINUTE;
 
-export const dateOfDay = (day) => new Date(day * DAY).toISOString().slice(0, 10);
+const dateOfDay = (day) => new Date(day * DAY).toISOString().slice(0, 10);
 
 export const dayOfDate = (date) => Date.parse(`${date}T00:00:00Z`) / DAY;
 

@@ -12,7 +12,7 @@ const METRICS = {
 };
 
 /** A length that grows with the reader's text size. Phones scale text themselves; a browser scales only `rem`. */
-export const textLength = (points) => (IS_WEB ? `${points / 16}rem` : points);
+const textLength = (points) => (IS_WEB ? `${points / 16}rem` : points);
 
 function faceOf(script, isBold, language) {
   const inter = isBold ? 'Inter_700Bold' : 'Inter_400Regular';

@@ -7,7 +7,9 @@ import { useWallet } from '../../store/wallet.js';
 import { problemText, useT } from '../../utils/i18n.js';
 import { Field } from '../shared/Field.js';
 
-/** The learner's name, saved when they leave the field or the screen. */
+const PAUSE = 700;
+
+/** The learner's name, saved when they stop typing or leave the field or the screen. */
 export function NameField() {
   const t = useT();
   const saved = useWallet((state) => state.profile.displayName);
@@ -20,6 +22,12 @@ export function NameField() {
     unsaved.current = null;
   });
   useEffect(() => save, [save]);
+
+  // On a phone a tap on Sign out does not blur the field, so a pause in the typing saves too.
+  useEffect(() => {
+    const timer = setTimeout(save, PAUSE);
+    return () => clearTimeout(timer);
+  }, [save, typed]);
 
   const onChangeText = (text) => {
     setTyped(text);
