@@ -50,7 +50,7 @@ function Item({ sheet, onSheet, onSubmit, onTimeUp, onVerdictLayout, onLeave, on
           onTimeUp={onTimeUp}
         />
       )}
-      <Question key={quiz.position} quiz={quiz} item={item} lesson={lesson} verdict={verdict} onSubmit={onSubmit} />
+      <Question quiz={quiz} item={item} lesson={lesson} verdict={verdict} onSubmit={onSubmit} />
       {verdict && <Verdict {...{ quiz, question, verdict, lesson }} onOpen={onSheet} onLayout={onVerdictLayout} />}
       <Announcer text={verdict ? spokenVerdict(quiz, question, verdict) : reviewNews} />
       <QuizSheets

@@ -1,17 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { optionOrder } from '../../../rules/arrangement.js';
+import { seededRandom } from '../../../rules/random.js';
 import { useT } from '../../utils/i18n.js';
 import { AnswerCard } from './AnswerCard.js';
 import { SpeakerButtons } from './SpeakerButtons.js';
 import { useKeys } from './useKeys.js';
 
 /** The cards of a single-choice or true-or-false question. */
-export function ChoiceEntry({ question, languageCode, random, given, verdict, onChange }) {
+export function ChoiceEntry({ question, languageCode, seed, given, verdict, onChange }) {
   const t = useT();
   const isSingle = question.type === 'single';
-  const [values] = useState(() => (isSingle ? optionOrder(question, random) : [true, false]));
+  const values = isSingle ? optionOrder(question, seededRandom(seed)) : [true, false];
 
   useKeys((key) => {
     const value = values[key - 1];

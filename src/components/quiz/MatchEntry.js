@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { matchOrder } from '../../../rules/arrangement.js';
 import { isRightPair } from '../../../rules/grading.js';
+import { seededRandom } from '../../../rules/random.js';
 import { useT } from '../../utils/i18n.js';
 import { useColors } from '../../utils/theme.js';
 import { Button } from '../shared/Button.js';
@@ -43,9 +44,9 @@ function Links({ links, heights, markOf }) {
 }
 
 /** Two columns. A tap on each side links them, and a tap on a linked tile frees it to be linked again. */
-export function MatchEntry({ question, languageCode, random, given, verdict, onChange }) {
+export function MatchEntry({ question, languageCode, seed, given, verdict, onChange }) {
   const t = useT();
-  const [order] = useState(() => matchOrder(question, random));
+  const [order] = useState(() => matchOrder(question, seededRandom(seed)));
   const [links, setLinks] = useState(() => linksOf(given, order, question));
   const [selected, setSelected] = useState(null);
   const [heights, setHeights] = useState(() => order.left.map(() => 0));

@@ -47,7 +47,7 @@ function Listening({ listen, languageCode, isChecked }) {
   );
 }
 
-export function Prompt({ question: { prompt, hear, listen }, languageCode, isChecked }) {
+export function Prompt({ question: { prompt, hear, listen }, seed, languageCode, isChecked }) {
   const isLong = prompt.length > LONG_PROMPT;
   return (
     <View style={styles.prompt}>
@@ -55,7 +55,7 @@ export function Prompt({ question: { prompt, hear, listen }, languageCode, isChe
         {prompt}
       </ContentText>
       {listen ? (
-        <Listening listen={listen} languageCode={languageCode} isChecked={isChecked} />
+        <Listening key={seed} listen={listen} languageCode={languageCode} isChecked={isChecked} />
       ) : (
         (hear || isChecked) && <SpeakerButtons text={prompt} languageCode={languageCode} />
       )}

@@ -1,7 +1,6 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { seededRandom } from '../../../rules/random.js';
 import { setDraft, useQuiz } from '../../store/quiz.js';
 import { useT } from '../../utils/i18n.js';
 import { GUTTER } from '../../utils/theme.js';
@@ -33,11 +32,14 @@ const Labels = memo(function Labels({ type, difficulty, isReview }) {
   );
 });
 
-function Entry({ question, verdict, ...props }) {
+function Entry({ question, verdict, seed, ...props }) {
   const draft = useQuiz((state) => state.draft);
   const Kind = ENTRIES[question.type];
   return (
     <Kind
+      // Cards hold no state, so the next question can use the same ones.
+      key={Kind === ChoiceEntry ? 'cards' : seed}
+      seed={seed}
       question={question}
       verdict={verdict}
       given={verdict ? verdict.given : draft}
@@ -49,14 +51,14 @@ function Entry({ question, verdict, ...props }) {
 
 /** One item of a quiz. Its layout follows from the quiz's seed, so it is the same after a restart. */
 export function Question({ quiz, item: { question, isReview }, lesson, verdict, onSubmit }) {
-  const [random] = useState(() => seededRandom(quiz.seed + quiz.position));
+  const seed = quiz.seed + quiz.position;
   const { languageCode, nativeName, difficulty } = lesson;
   const neighbours = quiz.questions.filter(({ lessonId }) => quiz.lessons[lessonId].languageCode === languageCode);
   return (
     <View style={styles.question}>
       <Labels type={question.type} difficulty={difficulty} isReview={isReview} />
-      <Prompt question={question} languageCode={languageCode} isChecked={Boolean(verdict)} />
-      <Entry {...{ question, verdict, languageCode, nativeName, neighbours, random, onSubmit }} />
+      <Prompt seed={seed} question={question} languageCode={languageCode} isChecked={Boolean(verdict)} />
+      <Entry {...{ question, verdict, languageCode, nativeName, neighbours, seed, onSubmit }} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { kanaFor, specialLettersOf, tilesOf } from '../../../rules/arrangement.js';
+import { seededRandom } from '../../../rules/random.js';
 import { scriptOf } from '../../../rules/scripts.js';
 import { useT } from '../../utils/i18n.js';
 import { Button } from '../shared/Button.js';
@@ -10,11 +11,11 @@ import { TileEntry } from './TileEntry.js';
 import { TypedVerdict } from './TypedVerdict.js';
 
 /** A typed answer, entered by keyboard or by tiles. Tiles come first unless romaji can spell the answer. */
-export function TypedEntry({ question, neighbours, random, nativeName, verdict, onSubmit, ...entry }) {
+export function TypedEntry({ question, neighbours, seed, nativeName, verdict, onSubmit, ...entry }) {
   const t = useT();
   const { languageCode, onChange } = entry;
   const kana = kanaFor(question, languageCode);
-  const [tiles] = useState(() => tilesOf(question, neighbours, random));
+  const [tiles] = useState(() => tilesOf(question, neighbours, seededRandom(seed)));
   const [usesTiles, setUsesTiles] = useState(Boolean(question.tiles || (tiles && !kana)));
   const letters = scriptOf(question.correct[0]) === 'latin' && !kana ? specialLettersOf(languageCode, neighbours) : [];
 
