@@ -84,6 +84,23 @@ test('a missed last question comes straight back with a cleared answer, and a ne
   assert.equal(await page.getByLabel('Your answer').inputValue(), 'Tüer');
 });
 
+test('a finger checks as it lifts off the button, and not after sliding away', async (t) => {
+  const { page } = await startLesson(t);
+  await enterAnswer(page, SINGLE);
+  const { x, y } = await button(page, 'Check').boundingBox();
+  const touch = await page.context().newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 50, y: y + 20 }] });
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x + 50, y: y - 100 }] });
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.waitForTimeout(400);
+  assert.equal(await isShown(page, 'Correct'), false);
+  await button(page, 'Check').tap();
+  await see(page, 'Correct');
+  await page.waitForTimeout(330);
+  await button(page, 'Continue').tap();
+  await see(page, TRUE_FALSE.prompt);
+});
+
 test('number keys choose, and Enter checks and continues', async (t) => {
   const { page } = await startLesson(t, [{ ...SINGLE, keepOrder: true }, TRUE_FALSE, TYPED]);
   for (const [prompt, keys] of [

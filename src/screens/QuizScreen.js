@@ -13,6 +13,7 @@ import { Verdict, spokenVerdict } from '../components/quiz/Verdict.js';
 import { Announcer } from '../components/shared/Announcer.js';
 import { Button } from '../components/shared/Button.js';
 import { Screen } from '../components/shared/Screen.js';
+import { pressOnLift } from '../services/page.js';
 import { notifyError } from '../store/notices.js';
 import { abandonQuiz, useQuiz } from '../store/quiz.js';
 import { useT } from '../utils/i18n.js';
@@ -25,7 +26,7 @@ function MainButton({ onPress }) {
   const isFull = useQuiz(({ quiz, draft }) => isFullAnswer(queueOf(quiz)[quiz.position].question, draft));
   const tone = verdict?.isCorrect ? 'right' : 'primary';
   return (
-    <Button disabled={!verdict && !isFull} tone={tone} onPress={onPress}>
+    <Button disabled={!verdict && !isFull} tone={tone} onPress={onPress} {...pressOnLift(onPress)}>
       {t(verdict ? 'quiz.continue' : 'quiz.check')}
     </Button>
   );

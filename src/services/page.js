@@ -19,3 +19,5 @@ export const pagePath = () => '/';
 export const openHomePage = () => {};
 
 export const onKeyPress = () => () => {};
+
+export const pressOnLift = () => ({});
