@@ -31,17 +31,14 @@ function hashOfSources() {
 }
 
 async function buildInto(folder) {
-  const [, { deferSharedCode }, { trimFonts }, { addServiceWorker }, { deferSharedChunk }, { addTwins }] =
-    await Promise.all([
-      runExpo(['export', '--platform', 'web', '--output-dir', folder]),
-      import('./web/shared-code.js'),
-      import('./web/fonts.js'),
-      import('./web/service-worker.js'),
-      import('./web/shared-chunk.js'),
-      import('./web/twins.js'),
-    ]);
+  const [, { trimFonts }, { addServiceWorker }, { deferSharedChunk }, { addTwins }] = await Promise.all([
+    runExpo(['export', '--platform', 'web', '--output-dir', folder]),
+    import('./web/fonts.js'),
+    import('./web/service-worker.js'),
+    import('./web/shared-chunk.js'),
+    import('./web/twins.js'),
+  ]);
   rmSync(join(folder, 'metadata.json'));
-  deferSharedCode(folder);
   await Promise.all([trimFonts(folder), deferSharedChunk(folder)]);
   await Promise.all([addTwins(filesIn(folder), folder, OUTPUT), addServiceWorker(folder)]);
   await addTwins([join(folder, 'sw.js')], folder, OUTPUT);

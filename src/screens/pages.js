@@ -1,7 +1,6 @@
 import { onDemand } from '../components/shared/onDemand.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 
-// It may import only what Welcome does: the web build puts other shared code in the learner's chunk.
 export const PrivacyPage = onDemand(() => import('./PrivacyScreen.js'), 'PrivacyScreen');
 
 /** Screens with an address in a browser, for store listings. Outside the navigator, `navigation` has only `goBack`. */
