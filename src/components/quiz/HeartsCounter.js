@@ -1,7 +1,8 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
+import { MAX_HEARTS } from '../../../rules/hearts.js';
 import { useHearts, useNextHeart } from '../../store/clock.js';
 import { countdownText, digits, useT } from '../../utils/i18n.js';
 import { useColors } from '../../utils/theme.js';
@@ -36,11 +37,9 @@ function Countdown() {
   );
 }
 
-/** The Hearts in the quiz's header. One breaks when it is lost, and the icon swells when one returns. */
-export const HeartsCounter = memo(function HeartsCounter({ onPress }) {
+const Pill = memo(function Pill({ hearts, onPress }) {
   const t = useT();
   const colors = useColors();
-  const hearts = useHearts();
   const before = useRef(hearts);
   const fall = useSharedValue(1);
   const swell = useSharedValue(1);
@@ -67,10 +66,13 @@ export const HeartsCounter = memo(function HeartsCounter({ onPress }) {
         </Animated.View>
         <Text bold>{digits(hearts)}</Text>
       </Touchable>
-      <Countdown />
+      {hearts < MAX_HEARTS && <Countdown />}
     </View>
   );
 });
+
+/** The Hearts in the quiz's header. One breaks just after the verdict that costs it, and swells when it returns. */
+export const HeartsCounter = ({ onPress }) => <Pill hearts={useDeferredValue(useHearts())} onPress={onPress} />;
 
 const styles = StyleSheet.create({
   pill: { flexDirection: 'row', alignItems: 'center', borderRadius: 99 },

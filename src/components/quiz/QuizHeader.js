@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,22 +11,31 @@ import { ProgressBar } from '../shared/ProgressBar.js';
 import { Text } from '../shared/Text.js';
 import { HeartsCounter } from './HeartsCounter.js';
 
-export function QuizHeader({ mode, purpose, onQuit, onHeartsPress }) {
+const Bar = memo(function Bar({ steps }) {
   const t = useT();
   const colors = useColors();
-  const steps = useQuiz(useShallow(({ quiz }) => stepsOf(quiz)));
+  return (
+    <ProgressBar
+      label={t('quiz.progress', steps)}
+      value={steps.done}
+      max={steps.total}
+      color={colors.onHeader}
+      trackColor="#00000040"
+      style={styles.bar}
+    />
+  );
+});
+
+// Deferred, so that a verdict is painted before the bar starts to move.
+const Steps = () => <Bar steps={useDeferredValue(useQuiz(useShallow(({ quiz }) => stepsOf(quiz))))} />;
+
+export function QuizHeader({ mode, purpose, onQuit, onHeartsPress }) {
+  const t = useT();
   const names = { preview: 'quiz.preview', review: 'practice.review' };
   return (
     <View style={styles.header}>
       <IconButton icon="close" tone="onHeader" label={t('quiz.quit')} onPress={onQuit} />
-      <ProgressBar
-        label={t('quiz.progress', steps)}
-        value={steps.done}
-        max={steps.total}
-        color={colors.onHeader}
-        trackColor="#00000040"
-        style={styles.bar}
-      />
+      <Steps />
       {mode === 'lesson' ? (
         <HeartsCounter onPress={onHeartsPress} />
       ) : (

@@ -1,10 +1,11 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { plainText } from '../../../rules/markup.js';
 import { runOf } from '../../../rules/quiz.js';
 import { t, useT } from '../../utils/i18n.js';
 import { sharedStyle } from '../../utils/sharedStyle.js';
-import { RADIUS, useColors } from '../../utils/theme.js';
+import { RADIUS, TOUCH, useColors } from '../../utils/theme.js';
 import { Button, IconButton } from '../shared/Button.js';
 import { ContentText } from '../shared/ContentText.js';
 import { IconLine, Inline } from '../shared/Inline.js';
@@ -33,12 +34,37 @@ export function spokenVerdict(quiz, question, verdict) {
   );
 }
 
+function Help({ quiz, question, lesson, onOpen }) {
+  const t = useT();
+  return (
+    <>
+      <Inline style={styles.help}>
+        {lesson.notes !== '' ? (
+          <Button mode="text" icon="book" onPress={() => onOpen('notes')}>
+            {t('quiz.notes')}
+          </Button>
+        ) : null}
+        {question.lookupWord ? (
+          <Button mode="text" icon="search" onPress={() => onOpen('word')}>
+            {t('word.lookUp')}
+          </Button>
+        ) : null}
+      </Inline>
+      {quiz.mode !== 'preview' && (
+        <IconButton icon="flag" tone="muted" label={t('report.title')} onPress={() => onOpen('report')} />
+      )}
+    </>
+  );
+}
+
 /** The bordered box under a checked question. `onOpen` takes the name of a sheet. */
 export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
   const t = useT();
   const colors = useColors();
   const mark = verdict.isCorrect ? 'right' : 'wrong';
   const run = runOf(quiz);
+  // The buttons follow a frame later, into room kept for them, so that the verdict does not wait for them.
+  const isPainted = useDeferredValue(true, false);
   const consequences = consequencesOf(quiz, verdict).join(' ');
   return (
     <View
@@ -73,29 +99,13 @@ export function Verdict({ quiz, question, verdict, lesson, onOpen, onLayout }) {
           {consequences}
         </Text>
       ) : null}
-      <View style={styles.actions}>
-        <Inline style={styles.help}>
-          {lesson.notes !== '' ? (
-            <Button mode="text" icon="book" onPress={() => onOpen('notes')}>
-              {t('quiz.notes')}
-            </Button>
-          ) : null}
-          {question.lookupWord ? (
-            <Button mode="text" icon="search" onPress={() => onOpen('word')}>
-              {t('word.lookUp')}
-            </Button>
-          ) : null}
-        </Inline>
-        {quiz.mode !== 'preview' && (
-          <IconButton icon="flag" tone="muted" label={t('report.title')} onPress={() => onOpen('report')} />
-        )}
-      </View>
+      <View style={styles.actions}>{isPainted && <Help {...{ quiz, question, lesson, onOpen }} />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: { padding: 14, paddingBottom: 2, gap: 8, borderWidth: 1, borderLeftWidth: 4, borderRadius: RADIUS },
-  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, marginTop: -4 },
+  actions: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', marginHorizontal: -8, marginTop: -4 },
   help: { flex: 1, columnGap: 0 },
 });

@@ -60,7 +60,7 @@ test('a wrong answer is felt, announced and explained, and two quick taps on Che
   await screen.findByText('Incorrect');
 
   expect(screen.getByText(SINGLE.explanation)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Hearts: 4' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Hearts: 4' })).toBeOnTheScreen();
   expect(Haptics.notificationAsync).toHaveBeenLastCalledWith('error');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Incorrect. Right answer: der Hund. Hund is related to hound. You lost a Heart. This question comes back at the end.',
