@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { maxHeaderSize } from 'node:http';
 
 import { MINUTE } from '../rules/time.js';
 import { accountRoutes } from './accounts/accountRoutes.js';
@@ -37,6 +38,8 @@ export async function buildApp({ database, settings, clock = () => Date.now(), l
     trustProxy: settings.trustProxy,
     requestTimeout: 5 * MINUTE,
     frameworkErrors: handleError,
+    // An id of any length must reach its route's check, or it would be looked for among the web app's files.
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
   app.decorate('database', database).decorate('clock', clock).decorate('settings', settings);
   app.decorateRequest('user', null);

@@ -12,7 +12,7 @@ subscribe('fastify.initialization', ({ fastify }) =>
     routes.push(...calls.map((name) => ({ call: name.toLowerCase(), url, isHidden: schema?.hide, ...config })));
   }),
 );
-const { database, time, guest, clientFor, newLearner, close } = await startServer();
+const { database, time, guest, clientFor, newLearner, newEditor, close } = await startServer();
 const track = await seedTrack(database);
 after(close);
 
@@ -113,7 +113,7 @@ test('an empty body counts as none under any content type, and another body must
   const { status, body } = await learner.post('/sync', '{"items":[]}', { 'content-type': 'text/xml' });
   assert.equal(status, 400);
   assert.match(body.message, /application\/json/);
-  assert.equal((await learner.get(`/lessons/${'x'.repeat(300)}`)).status, 400);
+  assert.equal((await (await newEditor()).get(`/lessons/${'x'.repeat(300)}`)).status, 400);
 });
 
 test('ids of content may be written in capitals', async () => {
